@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { person } from '../accounts';
+import { timestamp } from '../api';
+import { locationInput, locationView } from '../geo';
+import { photoKey } from '../photos';
+import { paragraph } from '../text';
+import { giftActions, giftStates } from './rules';
+
+export const conditions = ['working', 'partial', 'broken'] as const;
+export const radiusChoicesKm = [1, 5, 10, 25, 50] as const;
+export const DEFAULT_RADIUS_KM = 10;
+
+export const giftLimits = {
+  photos: { min: 1, max: 4 },
+  description: { min: 10, max: 500 },
+  search: { min: 0, max: 100 },
+} as const;
+
+export const giftInput = z.object({
+  photos: z.array(photoKey).min(giftLimits.photos.min, 'too_few').max(giftLimits.photos.max, 'too_many'),
+  description: paragraph(giftLimits.description),
+  condition: z.enum(conditions),
+  location: locationInput,
+});
+
+export const gift = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  owner: person,
+  photos: z.array(z.string()),
+  description: z.string(),
+  condition: z.enum(conditions),
+  location: locationView,
+  distanceKm: z.number().nullable(),
+  state: z.enum(giftStates),
+  // The reservation is null for everyone but the giver and the taker.
+  reservedBy: z.string().nullable(),
+  taker: person.nullable(),
+  reservedAt: timestamp.nullable(),
+  collectedAt: timestamp.nullable(),
+  threadId: z.string().nullable(),
+  version: z.number(),
+  actions: z.array(z.enum(giftActions)),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+
+/** The gifts within `radiusKm` of this point include those that the pin counts: ask the nearby list for them. */
+export const giftPin = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  count: z.number(),
+  radiusKm: z.number(),
+});
+
+export type Condition = (typeof conditions)[number];
+export type GiftInput = z.output<typeof giftInput>;
+export type Gift = z.output<typeof gift>;
+export type GiftPin = z.output<typeof giftPin>;

@@ -1,0 +1,2 @@
+export * from './typed-text';
+export * from './words';
