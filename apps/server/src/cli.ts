@@ -1,0 +1,18 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { Command } from 'commander';
+import { readSettings } from './infra/settings';
+import { serve } from './serve';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+const program = new Command('free-goods').description(
+  'Free Goods Sharing. Settings come from the environment or a .env file.',
+);
+
+program
+  .command('serve')
+  .description('serve the API and the web app on one port')
+  .action(() => serve(readSettings(process.env)));
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -1,0 +1,2 @@
+export { accountRoutes } from './routes';
+export { authenticate, forgetExpiredTokens } from './sign-ins';

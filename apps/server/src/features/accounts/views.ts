@@ -1,0 +1,18 @@
+import type { User } from '@free-goods/domain/accounts';
+import { toIso } from '../../infra/clock';
+import type { Db } from '../../infra/database';
+
+export async function showOwnUser(db: Db, userId: string): Promise<User> {
+  const row = await db
+    .selectFrom('users')
+    .select(['id', 'email', 'display_name', 'language', 'created_at'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return {
+    id: row.id,
+    email: row.email,
+    displayName: row.display_name,
+    language: row.language,
+    createdAt: toIso(row.created_at),
+  };
+}

@@ -1,0 +1,2 @@
+export { addEvent, describeThreads, openThread, type Subject } from './commands';
+export { chatRoutes } from './routes';

@@ -1,0 +1,119 @@
+import { invalidField, MAX_INTEGER, type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
+import type { Message, MessagesQuery, Thread } from '@free-goods/domain/chat';
+import { sql } from 'kysely';
+import type { Db } from '../../infra/database';
+import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { messageView, type Reading, threadView } from './views';
+
+function memberships(db: Db, userId: string) {
+  return db
+    .selectFrom('thread_members as mine')
+    .innerJoin('threads', 'threads.id', 'mine.thread_id')
+    .innerJoin('thread_members as theirs', (join) =>
+      join.onRef('theirs.thread_id', '=', 'mine.thread_id').onRef('theirs.user_id', '=', 'mine.other_id'),
+    )
+    .select([
+      'mine.user_id as userId',
+      'mine.read_seq as readSeq',
+      'theirs.read_seq as otherReadSeq',
+      'threads.last_seq as lastSeq',
+    ])
+    .where('mine.user_id', '=', userId);
+}
+
+function threadRows(db: Db, userId: string) {
+  return memberships(db, userId)
+    .innerJoin('users', 'users.id', 'mine.other_id')
+    .innerJoin('messages', (join) =>
+      join.onRef('messages.thread_id', '=', 'threads.id').onRef('seq', '=', 'threads.last_seq'),
+    )
+    .selectAll('messages')
+    .select(['threads.kind as threadKind', 'ref_id as refId', 'title', 'photo'])
+    .select(['mine.other_id as otherId', 'display_name as otherName', 'mine.unread_count as unreadCount']);
+}
+
+// Another person's thread is answered like one that does not exist.
+const notFound = (): Refusal => new Refusal('NOT_FOUND');
+
+export function loadMembership(
+  db: Db,
+  userId: string,
+  threadId: string,
+): Promise<Reading & { lastSeq: number }> {
+  return memberships(db, userId).where('mine.thread_id', '=', threadId).executeTakeFirstOrThrow(notFound);
+}
+
+export async function showThread(db: Db, userId: string, threadId: string): Promise<Thread> {
+  return threadView(
+    await threadRows(db, userId).where('mine.thread_id', '=', threadId).executeTakeFirstOrThrow(notFound),
+  );
+}
+
+export async function listThreads(
+  db: Db,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Thread>> {
+  const after = readCursor(cursor);
+  let query = threadRows(db, userId)
+    .orderBy('mine.last_message_at', 'desc')
+    .orderBy('mine.thread_id', 'desc');
+  if (after)
+    query = query.where(sql<boolean>`(mine.last_message_at, mine.thread_id) < (${after.rank}, ${after.id})`);
+  const rows = await query.limit(limit + 1).execute();
+  return mapPage(
+    toPage(rows, limit, (row) => ({ rank: row.sent_at, id: row.thread_id })),
+    threadView,
+  );
+}
+
+/** A message cursor is a sequence number and the direction in which to go on. */
+function rangeOf({ cursor, after, before }: MessagesQuery): Pick<MessagesQuery, 'after' | 'before'> {
+  const place = readCursor(cursor);
+  if (!place) return { after, before };
+  if (place.rank > MAX_INTEGER) throw invalidField('cursor', 'invalid');
+  return place.id === 'after' ? { after: place.rank, before } : { before: place.rank };
+}
+
+export async function listMessages(
+  db: Db,
+  userId: string,
+  threadId: string,
+  query: MessagesQuery,
+): Promise<Page<Message>> {
+  const reading = await loadMembership(db, userId, threadId);
+  const { after, before } = rangeOf(query);
+  const forwards = after !== undefined;
+  const rows = await db
+    .selectFrom('messages')
+    .selectAll()
+    .where('thread_id', '=', threadId)
+    .where('seq', '>', after ?? 0)
+    .where('seq', '<', before ?? MAX_INTEGER)
+    .orderBy('seq', forwards ? 'asc' : 'desc')
+    .limit(query.limit + 1)
+    .execute();
+  const page = toPage(rows, query.limit, (row) => ({ rank: row.seq, id: forwards ? 'after' : 'before' }));
+  if (!forwards) page.items.reverse();
+  return mapPage(page, (row) => messageView(row, reading));
+}
+
+export async function showMessage(db: Db, userId: string, threadId: string, seq: number): Promise<Message> {
+  const row = await memberships(db, userId)
+    .innerJoin('messages', 'messages.thread_id', 'threads.id')
+    .selectAll('messages')
+    .where('mine.thread_id', '=', threadId)
+    .where('seq', '=', seq)
+    .executeTakeFirstOrThrow(notFound);
+  return messageView(row, row);
+}
+
+export async function countUnread(db: Db, userId: string): Promise<number> {
+  const { total } = await db
+    .selectFrom('thread_members')
+    .select((eb) => eb.fn.sum<number | null>('unread_count').as('total'))
+    .where('user_id', '=', userId)
+    .where('unread_count', '>', 0)
+    .executeTakeFirstOrThrow();
+  return total ?? 0;
+}

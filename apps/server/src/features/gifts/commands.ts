@@ -1,0 +1,110 @@
+import { Refusal } from '@free-goods/domain/api';
+import type { EventKind } from '@free-goods/domain/chat';
+import {
+  type GiftAction,
+  type GiftInput,
+  holdsReservation,
+  MAX_ACTIVE_RESERVATIONS,
+  objectionTo,
+  stateAfter,
+} from '@free-goods/domain/gifts';
+import { DAY } from '../../infra/clock';
+import { type Db, lockRow } from '../../infra/database';
+import { newId } from '../../infra/ids';
+import { type RateLimit, spend } from '../../infra/rate-limits';
+import type { Write } from '../../infra/services';
+import { addEvent, describeThreads, openThread, type Subject } from '../chat';
+import { attachPhotos } from '../photos';
+import { countReservations, loadGift } from './queries';
+import { contentColumns, contentOf, type GiftRow, insertGifts, unreserved, updateGift } from './storage';
+import { factsOf } from './views';
+
+/** Reserving reveals an address, so cancelled reservations count too. */
+const reservations: RateLimit = { name: 'reservations', count: 20, windowMs: DAY };
+
+const eventOfStep = {
+  cancel: 'cancelled',
+  collect: 'collected',
+  give: 'given',
+  withdraw: 'withdrawn',
+} satisfies Partial<Record<GiftAction, EventKind>>;
+
+export type Step = keyof typeof eventOfStep;
+
+async function lockGift(db: Db, id: string): Promise<GiftRow> {
+  await lockRow(db, 'gifts', id);
+  return loadGift(db, id);
+}
+
+function ensureAllowed(action: GiftAction, gift: GiftRow, userId: string, version?: number): void {
+  const objection = objectionTo(action, factsOf(gift), userId, version);
+  if (objection) throw new Refusal(objection);
+}
+
+function subjectOf(gift: GiftRow): Subject {
+  return { kind: 'gift', refId: gift.id, title: gift.description, photo: contentOf(gift).photos[0] ?? null };
+}
+
+export async function publishGift(write: Write, userId: string, input: GiftInput): Promise<string> {
+  const id = newId();
+  await attachPhotos(write, userId, id, input.photos);
+  await insertGifts(write.db, [{ ...input, id, ownerId: userId, createdAt: write.now }]);
+  return id;
+}
+
+export async function editGift(
+  write: Write,
+  userId: string,
+  id: string,
+  { version, ...changes }: Partial<GiftInput> & { version: number },
+): Promise<string> {
+  const gift = await lockGift(write.db, id);
+  ensureAllowed('edit', gift, userId, version);
+  if (changes.photos) await attachPhotos(write, userId, id, changes.photos);
+  const edited = await updateGift(
+    write.db,
+    gift,
+    contentColumns({ ...contentOf(gift), ...changes }),
+    write.now,
+  );
+  await describeThreads(write, subjectOf(edited));
+  if (gift.thread_id) await addEvent(write, gift.thread_id, userId, 'edited');
+  return id;
+}
+
+/** The caller's row is locked, so the count of their reservations can't change underneath. */
+export async function reserveGift(write: Write, userId: string, id: string): Promise<string> {
+  const { db, now } = write;
+  await spend(write, reservations, userId);
+  const gift = await lockGift(db, id);
+  if (holdsReservation(factsOf(gift), userId)) return id;
+  ensureAllowed('reserve', gift, userId);
+  if ((await countReservations(db, userId)) >= MAX_ACTIVE_RESERVATIONS)
+    throw new Refusal('RESERVATION_LIMIT');
+
+  const threadId = await openThread(write, subjectOf(gift), gift.owner_id, userId);
+  const state = stateAfter('reserve', factsOf(gift));
+  await updateGift(db, gift, { state, reserved_by: userId, reserved_at: now, thread_id: threadId }, now);
+  await addEvent(write, threadId, userId, 'reserved');
+  return id;
+}
+
+export async function takeStep(
+  write: Write,
+  userId: string,
+  id: string,
+  step: Step,
+  version?: number,
+): Promise<string> {
+  const gift = await lockGift(write.db, id);
+  ensureAllowed(step, gift, userId, version);
+  const effects = {
+    cancel: unreserved,
+    withdraw: unreserved,
+    collect: { collected_at: write.now },
+    give: {},
+  };
+  await updateGift(write.db, gift, { state: stateAfter(step, factsOf(gift)), ...effects[step] }, write.now);
+  if (gift.thread_id) await addEvent(write, gift.thread_id, userId, eventOfStep[step]);
+  return id;
+}

@@ -1,0 +1,2 @@
+export { giftRoutes } from './routes';
+export { insertGifts, type NewGift } from './storage';

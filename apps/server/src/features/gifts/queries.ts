@@ -1,0 +1,78 @@
+import { type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
+import type { Point } from '@free-goods/domain/geo';
+import type { Gift, GiftArea, OwnListQuery } from '@free-goods/domain/gifts';
+import { sql } from 'kysely';
+import { type Db, isAnyOf } from '../../infra/database';
+import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { findNearest } from './nearby';
+import { giftView, type NamedGiftRow } from './views';
+
+function namedGifts(db: Db) {
+  return db
+    .selectFrom('gifts')
+    .innerJoin('users as owner', 'owner.id', 'owner_id')
+    .leftJoin('users as taker', 'taker.id', 'reserved_by')
+    .selectAll('gifts')
+    .select(['owner.display_name as owner_name', 'taker.display_name as taker_name']);
+}
+
+export function loadGift(db: Db, id: string): Promise<NamedGiftRow> {
+  return namedGifts(db)
+    .where('gifts.id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('NOT_FOUND'));
+}
+
+export async function showGift(db: Db, viewerId: string, id: string, position?: Point): Promise<Gift> {
+  return giftView(await loadGift(db, id), viewerId, position);
+}
+
+export async function listNearby(db: Db, viewerId: string, query: GiftArea & PageQuery): Promise<Page<Gift>> {
+  const { items, nextCursor } = await findNearest(db, query);
+  const ids = items.map(({ id }) => id);
+  const rows = await namedGifts(db)
+    .where(isAnyOf(db, 'gifts.id', ids))
+    .execute();
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const gifts = ids.flatMap((id) => {
+    const row = rowsById.get(id);
+    // It may have been reserved between the two queries.
+    return row?.state === 'available' ? giftView(row, viewerId, query) : [];
+  });
+  return { items: gifts, nextCursor };
+}
+
+const ownLists = {
+  giver: { person: 'owner_id', since: 'created_at' },
+  taker: { person: 'reserved_by', since: 'reserved_at' },
+} as const;
+
+export async function listOwn(
+  db: Db,
+  userId: string,
+  role: keyof typeof ownLists,
+  { state, cursor, limit }: OwnListQuery,
+): Promise<Page<Gift>> {
+  const { person, since } = ownLists[role];
+  const sinceColumn = sql.ref(`gifts.${since}`);
+  const after = readCursor(cursor);
+  let query = namedGifts(db).where(person, '=', userId);
+  if (state) query = query.where('state', '=', state);
+  if (after) query = query.where(sql<boolean>`(${sinceColumn}, gifts.id) < (${after.rank}, ${after.id})`);
+  const rows = await query
+    .orderBy(sinceColumn, 'desc')
+    .orderBy('gifts.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const page = toPage(rows, limit, (row) => ({ rank: Number(row[since]), id: row.id }));
+  return mapPage(page, (row) => giftView(row, userId));
+}
+
+export async function countReservations(db: Db, userId: string): Promise<number> {
+  const held = await db
+    .selectFrom('gifts')
+    .select('id')
+    .where('reserved_by', '=', userId)
+    .where('state', '=', 'reserved')
+    .execute();
+  return held.length;
+}

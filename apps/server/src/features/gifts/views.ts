@@ -1,0 +1,72 @@
+import {
+  distanceMetres,
+  type Location,
+  labelOf,
+  type Point,
+  publicPoint,
+  roundedKm,
+} from '@free-goods/domain/geo';
+import { actionsFor, type Gift, type GiftFacts, roleOf, seesAddress } from '@free-goods/domain/gifts';
+import { toIso } from '../../infra/clock';
+import type { GiftRow } from './storage';
+
+export type NamedGiftRow = GiftRow & { owner_name: string; taker_name: string | null };
+
+type Reservation = Pick<Gift, 'reservedBy' | 'taker' | 'reservedAt' | 'collectedAt' | 'threadId'>;
+
+const noReservation: Reservation = {
+  reservedBy: null,
+  taker: null,
+  reservedAt: null,
+  collectedAt: null,
+  threadId: null,
+};
+
+export function factsOf(row: GiftRow): GiftFacts {
+  return {
+    ownerId: row.owner_id,
+    reservedBy: row.reserved_by,
+    state: row.state,
+    collectedAt: row.collected_at,
+    version: row.version,
+  };
+}
+
+function reservationView(row: NamedGiftRow): Reservation {
+  if (row.reserved_by === null || row.taker_name === null || row.reserved_at === null) return noReservation;
+  return {
+    reservedBy: row.reserved_by,
+    taker: { id: row.reserved_by, displayName: row.taker_name },
+    reservedAt: toIso(row.reserved_at),
+    collectedAt: row.collected_at === null ? null : toIso(row.collected_at),
+    threadId: row.thread_id,
+  };
+}
+
+function locationView(row: GiftRow, { lat, lng }: Point, withAddress: boolean): Location {
+  const street = withAddress ? row.street : null;
+  const houseNumber = withAddress ? row.house_number : null;
+  return { lat, lng, town: row.town, street, houseNumber, label: labelOf(row.town, street, houseNumber) };
+}
+
+export function giftView(row: NamedGiftRow, viewerId: string, position?: Point): Gift {
+  const facts = factsOf(row);
+  const role = roleOf(facts, viewerId);
+  const point = publicPoint(row);
+  return {
+    id: row.id,
+    ownerId: row.owner_id,
+    owner: { id: row.owner_id, displayName: row.owner_name },
+    photos: JSON.parse(row.photos),
+    description: row.description,
+    condition: row.condition,
+    location: locationView(row, role === 'giver' ? row : point, seesAddress(facts, viewerId)),
+    distanceKm: position ? roundedKm(distanceMetres(position, point)) : null,
+    state: row.state,
+    version: row.version,
+    actions: actionsFor(facts, viewerId),
+    createdAt: toIso(row.created_at),
+    updatedAt: toIso(row.updated_at),
+    ...(role === 'neighbour' ? noReservation : reservationView(row)),
+  };
+}

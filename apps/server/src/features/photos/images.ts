@@ -1,0 +1,52 @@
+import { Refusal } from '@free-goods/domain/api';
+import { type PhotoSize, photoLimits } from '@free-goods/domain/photos';
+import sharp, { type Sharp } from 'sharp';
+
+// Allow only the decoders that we need: SVG and the rest never see an upload.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`),
+});
+sharp.cache(false);
+
+const THUMBNAIL_SIDE = 400;
+const QUALITIES = [80, 65, 50, 35, 20, 5];
+
+async function jpegWithin(image: Sharp, maxBytes: number): Promise<Buffer> {
+  for (const quality of QUALITIES) {
+    const jpeg = await image.jpeg({ quality }).toBuffer();
+    if (jpeg.length <= maxBytes) return jpeg;
+  }
+  throw new Refusal('TOO_LARGE');
+}
+
+/** Upright sRGB pixels on white, at the stored size. Going through bare pixels leaves no metadata. */
+async function decode(upload: Buffer): Promise<Sharp> {
+  const { longSide, uploadPixels } = photoLimits;
+  // Cameras write small flaws that every viewer passes over, so a warning is no reason to refuse.
+  const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
+  const { width, height } = await image.metadata();
+  if (width * height > uploadPixels) throw new Refusal('TOO_LARGE');
+  const { data, info } = await image
+    .autoOrient()
+    .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+export async function renderPhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
+  const pixels = await decode(upload).catch((error: unknown) => {
+    throw error instanceof Refusal ? error : new Refusal('PHOTO_UNREADABLE');
+  });
+  const small = pixels
+    .clone()
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true });
+  const [full, thumb] = await Promise.all([
+    jpegWithin(pixels, photoLimits.storedBytes),
+    jpegWithin(small, photoLimits.thumbnailBytes),
+  ]);
+  return { full, thumb };
+}

@@ -1,0 +1,3 @@
+export { photoRoutes } from './routes';
+export { removeUnusedPhotos } from './storage';
+export { attachPhotos } from './uses';

@@ -1,0 +1,43 @@
+import { invalidField } from '@free-goods/domain/api';
+import type { Write } from '../../infra/services';
+
+/** Makes `keys` the photos of the item `usedBy`. Only their uploader may, and the ones let go begin to age. */
+export async function attachPhotos(
+  { db, now }: Write,
+  userId: string,
+  usedBy: string,
+  keys: string[],
+): Promise<void> {
+  const own = await db
+    .updateTable('photos')
+    .set({ unused_since: null })
+    .where('key', 'in', keys)
+    .where('user_id', '=', userId)
+    .returning('key')
+    .execute();
+  const unknown = keys.findIndex((key) => !own.some((photo) => photo.key === key));
+  if (unknown >= 0) throw invalidField(`photos.${unknown}`, 'unknown_photo');
+
+  const former = await db
+    .deleteFrom('photo_uses')
+    .where('used_by', '=', usedBy)
+    .returning('photo_key')
+    .execute();
+  await db
+    .insertInto('photo_uses')
+    .values(own.map(({ key }) => ({ photo_key: key, used_by: usedBy })))
+    .execute();
+  if (former.length === 0) return;
+  await db
+    .updateTable('photos')
+    .set({ unused_since: now })
+    .where(
+      'key',
+      'in',
+      former.map((use) => use.photo_key),
+    )
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('photo_uses').select('used_by').whereRef('photo_key', '=', 'photos.key'))),
+    )
+    .execute();
+}

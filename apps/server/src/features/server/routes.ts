@@ -1,0 +1,14 @@
+import { serverApi } from '@free-goods/domain/server';
+import { sql } from 'kysely';
+import { type Route, route } from '../../infra/http/routes';
+import { webApp } from './web-app';
+
+export const serverRoutes: Route[] = [
+  route(serverApi.health, async ({ db }) => {
+    await sql`select 1`.execute(db);
+    return { status: 'ok' as const };
+  }),
+  route(serverApi.info, async ({ settings }) => ({ mapStyleUrl: settings.mapStyleUrl })),
+  (app) => app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger()),
+  webApp,
+];

@@ -1,0 +1,15 @@
+import type { Migration } from 'kysely';
+import { createAccounts } from './0001-accounts';
+import { createRequestRecords } from './0002-request-records';
+import { createPhotos } from './0003-photos';
+import { createChat } from './0004-chat';
+import { createGifts } from './0005-gifts';
+
+/** A released migration never changes: add a new one. */
+export const migrations: Record<string, Migration> = {
+  '0001-accounts': { up: createAccounts },
+  '0002-request-records': { up: createRequestRecords },
+  '0003-photos': { up: createPhotos },
+  '0004-chat': { up: createChat },
+  '0005-gifts': { up: createGifts },
+};

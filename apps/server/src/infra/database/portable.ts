@@ -1,0 +1,52 @@
+// Everything that queries and migrations must say differently to SQLite and to PostgreSQL.
+import {
+  type CreateTableBuilder,
+  type Expression,
+  type Kysely,
+  PostgresAdapter,
+  type RawBuilder,
+  type SqlBool,
+  sql,
+} from 'kysely';
+import type { Db } from './tables';
+
+function isPostgres<Schema>(db: Kysely<Schema>): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}
+
+/**
+ * Holds a row until the transaction ends. On SQLite a transaction already holds the whole file.
+ * To rule out deadlocks, lock in this order: user, gift, photos, thread.
+ */
+export async function lockRow(
+  db: Db,
+  table: 'users' | 'sign_ins' | 'gifts' | 'threads',
+  id: string,
+): Promise<void> {
+  if (isPostgres(db)) await db.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
+}
+
+/** The same for something that has no row. */
+export async function lockName(db: Db, name: string): Promise<void> {
+  if (isPostgres(db)) await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
+}
+
+/** Like `in`, with one statement text for lists of any length. */
+export function isAnyOf(db: Db, column: string, values: string[] | number[]): Expression<SqlBool> {
+  return isPostgres(db)
+    ? sql`${sql.ref(column)} = any(${values})`
+    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** A text column that sorts by bytes, whatever the database's locale. */
+export function keyType<Schema>(db: Kysely<Schema>): RawBuilder<unknown> {
+  return isPostgres(db) ? sql`text collate "C"` : sql`text`;
+}
+
+/** Keeps a table's rows in the order of its primary key, where the database can. */
+export function clustered<Schema, Table extends string, Column extends string>(
+  db: Kysely<Schema>,
+  table: CreateTableBuilder<Table, Column>,
+): CreateTableBuilder<Table, Column> {
+  return isPostgres(db) ? table : table.modifyEnd(sql`without rowid`);
+}

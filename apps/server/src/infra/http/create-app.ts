@@ -1,0 +1,65 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { Refusal } from '@free-goods/domain/api';
+import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { MINUTE } from '../clock';
+import type { Services } from '../services';
+import type { Authenticate } from './callers';
+import { answerError } from './errors';
+import { zodValidator } from './validation';
+
+const MAX_JSON_BYTES = 64 * 1024;
+
+/** An action without arguments may come with an empty body, which Fastify's own parser refuses. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, {}) : parseJson(request, body, done),
+  );
+}
+
+/** The HTTP server with everything but its routes. */
+export async function createApp(
+  { settings, log }: Services,
+  authenticate: Authenticate,
+): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    // Fastify's request lines hold the address and the query string, and so a user's position.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 5 * MINUTE,
+    trustProxy: settings.trustedProxies ?? false,
+    frameworkErrors: answerError,
+  });
+  app.decorate('authenticate', authenticate);
+  app.decorateRequest('caller', null);
+  app.setValidatorCompiler(zodValidator);
+  // Views name each field that they send, so answers need no second pass through their schema.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(new Refusal('NOT_FOUND'), request, reply));
+  acceptEmptyJson(app);
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: false,
+    strictTransportSecurity: settings.isHttps && { includeSubDomains: false },
+  });
+  await app.register(cookie);
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Free Goods Sharing', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  return app;
+}

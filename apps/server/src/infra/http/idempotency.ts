@@ -1,0 +1,53 @@
+import { invalidField, Refusal } from '@free-goods/domain/api';
+import type { FastifyRequest } from 'fastify';
+import { DAY } from '../clock';
+import { lockRow } from '../database';
+import { digest } from '../ids';
+import { type Chore, type Services, type Write, write } from '../services';
+
+const MAX_KEY_LENGTH = 255;
+
+/**
+ * Runs a caller's write, unless the same key and request already did, and returns its result's id.
+ * The lock on the user makes a double tap wait for the first, and keeps their own limits exact.
+ */
+export function writeOnce(
+  services: Services,
+  request: FastifyRequest,
+  content: string,
+  work: (write: Write) => Promise<string>,
+): Promise<string> {
+  if (!request.caller) throw new Refusal('UNAUTHORIZED');
+  const { userId } = request.caller;
+  const key = String(request.headers['idempotency-key'] ?? '');
+  if (key.length > MAX_KEY_LENGTH) throw invalidField('Idempotency-Key', 'too_long');
+
+  return write(services, async (current) => {
+    const { db, now } = current;
+    await lockRow(db, 'users', userId);
+    if (!key) return work(current);
+
+    const requestHash = digest(`${request.method} ${request.url} ${content}`);
+    const earlier = await db
+      .selectFrom('idempotency_keys')
+      .select(['request_hash', 'result_id'])
+      .where('user_id', '=', userId)
+      .where('key', '=', key)
+      .where('expires_at', '>', now)
+      .executeTakeFirst();
+    if (earlier?.request_hash === requestHash) return earlier.result_id;
+    if (earlier) throw new Refusal('KEY_REUSED');
+
+    const record = { request_hash: requestHash, result_id: await work(current), expires_at: now + DAY };
+    await db
+      .insertInto('idempotency_keys')
+      .values({ user_id: userId, key, ...record })
+      .onConflict((conflict) => conflict.columns(['user_id', 'key']).doUpdateSet(record))
+      .execute();
+    return record.result_id;
+  });
+}
+
+export const forgetOldKeys: Chore = async ({ db, clock }) => {
+  await db.deleteFrom('idempotency_keys').where('expires_at', '<=', clock.now()).execute();
+};

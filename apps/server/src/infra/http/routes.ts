@@ -1,0 +1,63 @@
+import type { Endpoint, Output, ValidInput } from '@free-goods/domain/api';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { Services, Write } from '../services';
+import { type Caller, identifyCaller } from './callers';
+import { writeOnce } from './idempotency';
+
+/** A validated request. Only a signed-in route has a caller. */
+export type Call<E extends Endpoint> = ValidInput<E> &
+  (E['access'] extends 'signedIn' ? Caller : unknown) & { request: FastifyRequest; reply: FastifyReply };
+
+export type Route = (app: FastifyInstance, services: Services) => void;
+
+function schemaOf({ summary, access, params, query, body, output }: Endpoint): FastifySchema {
+  return {
+    summary,
+    security: access === 'signedIn' ? [{ bearer: [] }] : [],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { 200: output },
+  };
+}
+
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (services: Services, call: Call<E>) => Promise<Output<E>>,
+): Route {
+  return (app, services) => {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.path,
+      schema: schemaOf(endpoint),
+      onRequest: endpoint.access === 'signedIn' ? [identifyCaller] : [],
+      preValidation: async (request) => {
+        request.body ??= {};
+      },
+      handler: (request, reply) => {
+        const { caller, params, query, body } = request;
+        // Fastify has checked each part against the endpoint's schema.
+        return handle(services, { ...caller, params, query, body, request, reply } as Call<E>);
+      },
+    });
+  };
+}
+
+interface Command<E extends Endpoint> {
+  /** Makes the change, with the caller's row locked, and returns the id of its result. */
+  run(write: Write, call: Call<E>): Promise<string>;
+  /** Shows that result as the caller may see it now. A repeated request gets only this. */
+  present(services: Services, call: Call<E>, resultId: string): Promise<Output<E>>;
+}
+
+/** A signed-in write: one transaction, which acts once for each `Idempotency-Key`. */
+export function command<E extends Endpoint & { access: 'signedIn' }>(
+  endpoint: E,
+  { run, present }: Command<E>,
+): Route {
+  return route(endpoint, async (services, call) => {
+    const content = JSON.stringify(call.request.body);
+    const resultId = await writeOnce(services, call.request, content, (write) => run(write, call));
+    return present(services, call, resultId);
+  });
+}
