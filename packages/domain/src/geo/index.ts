@@ -1,3 +1,4 @@
 export * from './grid';
 export * from './location';
+export * from './pins';
 export * from './point';

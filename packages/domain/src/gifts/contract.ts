@@ -3,13 +3,13 @@ import { type Endpoint, idParams, MAX_INTEGER, numberBetween, pageOf, pageQuery,
 import { latitude, longitude } from '../geo';
 import { line } from '../text';
 import { giftStates } from './rules';
-import { DEFAULT_RADIUS_KM, gift, giftInput, giftLimits, giftPin } from './schemas';
+import { DEFAULT_RADIUS_KM, gift, giftInput, giftLimits, giftPin, MAX_RADIUS_KM } from './schemas';
 
 const version = numberBetween(0, MAX_INTEGER).int();
 const position = z.object({ lat: queryNumber(latitude), lng: queryNumber(longitude) });
 
 const area = position.extend({
-  radiusKm: queryNumber(numberBetween(0.001, 50)).default(DEFAULT_RADIUS_KM),
+  radiusKm: queryNumber(numberBetween(0.001, MAX_RADIUS_KM)).default(DEFAULT_RADIUS_KM),
   q: line(giftLimits.search).default(''),
 });
 

@@ -9,6 +9,7 @@ import { giftActions, giftStates } from './rules';
 export const conditions = ['working', 'partial', 'broken'] as const;
 export const radiusChoicesKm = [1, 5, 10, 25, 50] as const;
 export const DEFAULT_RADIUS_KM = 10;
+export const MAX_RADIUS_KM = 50;
 
 export const giftLimits = {
   photos: { min: 1, max: 4 },

@@ -1,4 +1,4 @@
-import { invalidField } from '@free-goods/domain/api';
+import { invalidField, Refusal } from '@free-goods/domain/api';
 import { type PhotoSize, photoApi, photoKey, photoLimits } from '@free-goods/domain/photos';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -9,16 +9,13 @@ import { digest } from '../../infra/ids';
 import { readPhoto, storePhoto } from './storage';
 
 async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file({
-      limits: { fileSize: photoLimits.uploadBytes, files: 1, fields: 5, fieldSize: 1024 },
-    });
-    if (part?.fieldname === 'file') return await part.toBuffer();
-  } catch (error) {
-    // A malformed form raises a plain error, which would pass for a fault of ours.
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw error;
-  }
-  throw invalidField('file', 'required');
+  const limits = { fileSize: photoLimits.uploadBytes, files: 1, fields: 5, fieldSize: 1024 };
+  // A malformed form raises a plain error, which would pass for a fault of ours.
+  const part = await request.file({ limits }).catch(() => undefined);
+  const content = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated) throw new Refusal('TOO_LARGE');
+  if (!content || part?.fieldname !== 'file') throw invalidField('file', 'required');
+  return content;
 }
 
 const schema = {

@@ -15,7 +15,8 @@ export async function attachPhotos(
     .where('user_id', '=', userId)
     .returning('key')
     .execute();
-  const unknown = keys.findIndex((key) => !own.some((photo) => photo.key === key));
+  const ownKeys = new Set(own.map(({ key }) => key));
+  const unknown = keys.findIndex((key) => !ownKeys.has(key));
   if (unknown >= 0) throw invalidField(`photos.${unknown}`, 'unknown_photo');
 
   const former = await db

@@ -4,12 +4,12 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   type Dialect,
+  type DialectAdapter,
+  type Driver,
+  SqliteAdapter,
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
-  SqliteAdapter,
-  type DialectAdapter,
-  type Driver,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 

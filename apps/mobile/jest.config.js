@@ -1,0 +1,11 @@
+const onPlatform = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|lucide|mobx|standard-navigation))',
+  ],
+  moduleNameMapper: { 'async-storage$': '@react-native-async-storage/async-storage/jest/async-storage-mock' },
+});
+
+module.exports = { projects: ['ios', 'android'].map(onPlatform), testTimeout: 60_000 };

@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="data:," />
+    <title>Free Goods</title>
+    <style>
+      html, body, #root { height: 100%; margin: 0; }
+      body { overflow: hidden; background: #faf6ee; }
+      #root { display: flex; }
+      @media (prefers-color-scheme: dark) { body { background: #171a16; } }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

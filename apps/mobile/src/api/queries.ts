@@ -1,0 +1,57 @@
+import type { Page } from '@free-goods/domain/api';
+import { onlineManager, QueryClient, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+import { isPassing } from './errors';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: (failures, error) => failures < 1 && isPassing(error) },
+    // A write fails at once when offline. It is never queued behind the user's back.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export function useOnline(): boolean {
+  return useSyncExternalStore(
+    (notify) => onlineManager.subscribe(notify),
+    () => onlineManager.isOnline(),
+  );
+}
+
+export interface PagedList<Item> {
+  items: Item[];
+  error: unknown;
+  isPending: boolean;
+  hasMore: boolean;
+  loadMore(): void;
+  refetch(): Promise<unknown>;
+}
+
+export function usePagedList<Item extends { id: string }>(
+  queryKey: QueryKey,
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  options: { refetchInterval?: number; subscribed?: boolean } = {},
+): PagedList<Item> {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    ...options,
+  });
+  // An item that moves between two fetches can be on both pages.
+  const items = useMemo(
+    () => [
+      ...new Map(query.data?.pages.flatMap((page) => page.items).map((item) => [item.id, item])).values(),
+    ],
+    [query.data],
+  );
+  return {
+    items,
+    error: query.error,
+    isPending: query.isPending,
+    hasMore: query.hasNextPage,
+    loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
+    refetch: query.refetch,
+  };
+}

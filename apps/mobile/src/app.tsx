@@ -1,0 +1,22 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './api';
+import { session } from './features/session';
+import { useLanguage } from './i18n';
+import { Navigator } from './navigation/navigator';
+import { usePlatformLifecycle } from './platform/lifecycle';
+
+export function App(): ReactNode {
+  usePlatformLifecycle(useLanguage());
+  useEffect(() => void session.restore(), []);
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="auto" />
+        <Navigator />
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

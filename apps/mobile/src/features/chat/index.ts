@@ -1,0 +1,3 @@
+export { MessagesScreen } from './messages-screen';
+export { ThreadScreen } from './thread-screen';
+export { UnreadButton } from './unread-button';

@@ -1,0 +1,77 @@
+import type { Gift, GiftArea } from '@free-goods/domain/gifts';
+import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useFormat } from '../../i18n';
+import { Card, EmptyState, Loading, Row, Stack, space, Tag, Text, Touchable } from '../../ui';
+import { Thumbnail } from '../photos';
+import { useUserId } from '../session';
+import { useOpenGift } from './gift-rows';
+import { useNearbyGifts } from './queries';
+import { useGiftText } from './texts';
+
+export const GRID_WIDTH = 1100;
+const CARD_WIDTH = 210;
+const GIVE_BUTTON_CLEARANCE = 96;
+
+function GiftCard({ gift }: { gift: Gift }): ReactNode {
+  const t = useGiftText();
+  const format = useFormat();
+  const open = useOpenGift();
+  const isOwn = gift.ownerId === useUserId();
+  const where = `${gift.location.town} · ${format.distance(gift.distanceKm ?? 0)}`;
+  return (
+    <Touchable
+      label={`${gift.description}, ${where}, ${t(gift.condition)}`}
+      onPress={() => open(gift)}
+      style={{ flex: 1, margin: space.xs }}
+    >
+      <Card style={{ flex: 1, padding: 0, gap: 0 }}>
+        <Thumbnail photoKey={gift.photos[0]} />
+        <Stack gap="xs" style={{ padding: space.md }}>
+          <Text size="small" bold numberOfLines={2}>
+            {gift.description}
+          </Text>
+          <Text size="caption" color="muted">
+            {where}
+          </Text>
+          <Row wrap gap="xs">
+            <Tag tone="neutral" label={t(gift.condition)} />
+            {isOwn && <Tag tone="action" label={t('yours')} />}
+          </Row>
+        </Stack>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function GiftGrid({ area }: { area: GiftArea }): ReactNode {
+  const t = useGiftText();
+  const gifts = useNearbyGifts(area);
+  const pull = useMutation({ mutationFn: () => gifts.refetch() });
+  const columns = Math.max(2, Math.floor(Math.min(useWindowDimensions().width, GRID_WIDTH) / CARD_WIDTH));
+  return (
+    <View style={{ flex: 1, marginHorizontal: -space.xs }}>
+      <FlashList
+        data={gifts.items}
+        numColumns={columns}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <GiftCard gift={item} />}
+        onEndReached={gifts.loadMore}
+        refreshing={pull.isPending}
+        onRefresh={() => pull.mutate()}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: GIVE_BUTTON_CLEARANCE }}
+        ListHeaderComponent={
+          <Loading query={gifts} skeleton={[240, 240]}>
+            {gifts.items.length === 0 && (
+              <EmptyState message={area.q ? t('noMatch', { search: area.q }) : t('empty')} />
+            )}
+          </Loading>
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Gift, GiftState } from '@free-goods/domain/gifts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { PagedList } from '../../api';
+import { useCommonText } from '../../i18n';
+import { Button, Card, Icon, Loading, Row, Stack, Tag, Text, type Tone, Touchable } from '../../ui';
+import { Thumbnail } from '../photos';
+import { useUserId } from '../session';
+import { rememberGift } from './queries';
+import { useGiftText } from './texts';
+
+const stateTones: Record<GiftState, Tone> = {
+  available: 'action',
+  reserved: 'wait',
+  given: 'neutral',
+  withdrawn: 'neutral',
+};
+
+export function StateTag({ state }: { state: GiftState }): ReactNode {
+  const t = useGiftText();
+  return <Tag label={t(state)} tone={stateTones[state]} />;
+}
+
+export function useOpenGift(): (gift: Gift) => void {
+  const navigation = useNavigation();
+  return (gift) => {
+    rememberGift(gift);
+    navigation.navigate('Gift', { id: gift.id });
+  };
+}
+
+export function GiftSummary({ gift, onOpen }: { gift: Gift; onOpen?(): void }): ReactNode {
+  const t = useGiftText();
+  const open = useOpenGift();
+  const isOwn = gift.ownerId === useUserId();
+  const note =
+    isOwn && gift.taker
+      ? t(gift.state === 'given' ? 'givenTo' : 'reservedBy', { name: gift.taker.displayName })
+      : gift.location.label;
+  return (
+    <Touchable
+      label={`${gift.description}, ${t(gift.state)}, ${note}`}
+      onPress={() => {
+        onOpen?.();
+        open(gift);
+      }}
+    >
+      <Row gap="md">
+        <Thumbnail photoKey={gift.photos[0]} side={64} />
+        <Stack gap="xs" style={{ flex: 1 }}>
+          <Text bold size="small" numberOfLines={1}>
+            {gift.description}
+          </Text>
+          <Text size="small" color="muted" numberOfLines={2}>
+            {note}
+          </Text>
+          <StateTag state={gift.state} />
+        </Stack>
+        <Icon name="next" color="muted" />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function GiftRows({
+  list,
+  empty,
+  onOpen,
+}: {
+  list: PagedList<Gift>;
+  empty: string;
+  onOpen?(): void;
+}): ReactNode {
+  const common = useCommonText();
+  return (
+    <Stack gap="sm">
+      <Loading query={list} skeleton={[96]}>
+        {list.items.length === 0 && <Text color="muted">{empty}</Text>}
+      </Loading>
+      {list.items.map((gift) => (
+        <Card key={gift.id}>
+          <GiftSummary gift={gift} onOpen={onOpen} />
+        </Card>
+      ))}
+      {list.hasMore && <Button variant="plain" label={common('showMore')} onPress={list.loadMore} />}
+    </Stack>
+  );
+}

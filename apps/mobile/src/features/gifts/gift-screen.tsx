@@ -1,0 +1,84 @@
+import { distanceMetres, publicPoint, roundedKm } from '@free-goods/domain/geo';
+import type { Gift } from '@free-goods/domain/gifts';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { Linking, Platform } from 'react-native';
+import { useFormat } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button, Card, Icon, Loading, Row, Screen, Tag, Text } from '../../ui';
+import { UnreadButton } from '../chat';
+import { Gallery } from '../photos';
+import { usePlace } from '../places';
+import { GiftActions } from './gift-actions';
+import { StateTag } from './gift-rows';
+import { GiftStatus } from './gift-status';
+import { useGift } from './queries';
+import { useGiftText } from './texts';
+
+const MAPS_SEARCH = Platform.select({
+  ios: 'maps:?q=',
+  android: 'geo:0,0?q=',
+  default: 'https://www.openstreetmap.org/search?query=',
+});
+
+const Facts = observer(function Facts({ gift: { location, owner, actions } }: { gift: Gift }): ReactNode {
+  const t = useGiftText();
+  const format = useFormat();
+  const { point } = usePlace();
+  const distance = point && format.distance(roundedKm(distanceMetres(point, publicPoint(location))));
+  return (
+    <Card>
+      <Row>
+        <Icon name="user" color="muted" />
+        <Text style={{ flex: 1 }}>{t('from', { name: owner.displayName })}</Text>
+      </Row>
+      <Row>
+        <Icon name="pin" color="muted" />
+        <Text selectable style={{ flex: 1 }}>
+          {[location.label, distance].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+      {actions.includes('reserve') && (
+        <Text size="small" color="muted">
+          {t('addressLater')}
+        </Text>
+      )}
+      {location.street ? (
+        <Button
+          variant="secondary"
+          icon="map"
+          label={t('openMaps')}
+          onPress={() => Linking.openURL(MAPS_SEARCH + encodeURIComponent(location.label))}
+        />
+      ) : null}
+    </Card>
+  );
+});
+
+export function GiftScreen({ route }: ScreenProps<'Gift'>): ReactNode {
+  const t = useGiftText();
+  const query = useGift(route.params.id);
+  const gift = query.data;
+  const footer = gift && (
+    <>
+      <GiftStatus gift={gift} />
+      <GiftActions key={gift.id} gift={gift} />
+    </>
+  );
+  return (
+    <Screen title={t('gift')} headerRight={<UnreadButton />} footer={footer}>
+      <Loading query={query} skeleton={[270, 56, 120]} />
+      {gift && (
+        <>
+          <Gallery photoKeys={gift.photos} />
+          <Row wrap>
+            <StateTag state={gift.state} />
+            <Tag tone="neutral" label={t(gift.condition)} />
+          </Row>
+          <Text selectable>{gift.description}</Text>
+          <Facts gift={gift} />
+        </>
+      )}
+    </Screen>
+  );
+}

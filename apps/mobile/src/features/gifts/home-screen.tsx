@@ -1,0 +1,67 @@
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useOnline } from '../../api';
+import { useCommonText } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button, IconButton, Notice, Screen, Skeleton, space, Text } from '../../ui';
+import { UnreadButton } from '../chat';
+import { PlacePicker, usePlace } from '../places';
+import { useBrowse } from './browse-store';
+import { GiftGrid, GRID_WIDTH } from './gift-grid';
+import { GiftMap } from './gift-map';
+import { HomeFilters } from './home-filters';
+import { useGiftText } from './texts';
+
+const GIVE_BUTTON_HEIGHT = 56;
+
+export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const t = useGiftText();
+  const common = useCommonText();
+  const place = usePlace();
+  const browse = useBrowse();
+  const online = useOnline();
+  const area = place.point && { ...place.point, radiusKm: browse.radiusKm, q: browse.search };
+  const links = (
+    <>
+      <UnreadButton />
+      <IconButton icon="user" label={t('profile')} onPress={() => navigation.navigate('Profile')} />
+    </>
+  );
+  return (
+    <Screen root fixed title={common('appName')} width={GRID_WIDTH} headerRight={links}>
+      {area ? (
+        <>
+          <HomeFilters />
+          {browse.tilesFailed && browse.view === 'list' && <Notice tone="wait" message={t('noTiles')} />}
+          {browse.view === 'map' ? <GiftMap area={area} /> : <GiftGrid area={area} />}
+        </>
+      ) : (
+        // Shown while locating too, since a permission prompt may never be answered.
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ gap: space.md, paddingBottom: 2 * GIVE_BUTTON_HEIGHT }}
+        >
+          <Text size="title">{t('whereTitle')}</Text>
+          <Text color="muted">{t('whereHint')}</Text>
+          <PlacePicker />
+          {place.locating && <Skeleton heights={[240]} />}
+        </ScrollView>
+      )}
+      <Button
+        pill
+        icon="plus"
+        label={t('giveButton')}
+        disabled={!online}
+        onPress={() => navigation.navigate('NewGift')}
+        style={{
+          position: 'absolute',
+          bottom: space.xxl + space.md,
+          right: space.xl,
+          minHeight: GIVE_BUTTON_HEIGHT,
+          paddingHorizontal: space.xl,
+        }}
+      />
+    </Screen>
+  );
+});

@@ -1,0 +1,1 @@
+export { EditGiftScreen, NewGiftScreen } from './screens';

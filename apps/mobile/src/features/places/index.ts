@@ -1,0 +1,6 @@
+export { useGeoService } from './hooks';
+export { type LocationDraft, withTypedTown } from './location-draft';
+export { LocationField } from './location-field';
+export { PinMap } from './pin-map';
+export { PlacePicker } from './place-picker';
+export { usePlace } from './place-store';

@@ -1,0 +1,18 @@
+import type { User } from '@free-goods/domain/accounts';
+import type { AuthService } from '../auth-service';
+
+export const localUser: User = {
+  id: 'local-user',
+  email: 'local@example.org',
+  displayName: 'Local user',
+  language: 'en',
+  createdAt: '2027-01-01T00:00:00.000Z',
+};
+
+/** For component tests. No server accepts its token. */
+export const localAuthService: AuthService = {
+  signUp: async () => localUser,
+  signIn: async () => localUser,
+  signOut: async () => undefined,
+  getToken: async () => 'local-token',
+};

@@ -1,0 +1,20 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RootParams = {
+  Welcome: undefined;
+  Home: undefined;
+  NewGift: undefined;
+  EditGift: { id: string };
+  Gift: { id: string };
+  Messages: undefined;
+  Thread: { id: string };
+  Profile: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,24 @@
+import type { Language } from '@free-goods/domain/accounts';
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+// NetInfo would otherwise probe a third party's server.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Pauses polling while the app is offline or in the background. */
+export function usePlatformLifecycle(_language: Language): void {
+  useEffect(() => {
+    const stopWatchingNetwork = NetInfo.addEventListener((state) =>
+      onlineManager.setOnline(state.isConnected !== false),
+    );
+    const appState = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => {
+      stopWatchingNetwork();
+      appState.remove();
+    };
+  }, []);
+}

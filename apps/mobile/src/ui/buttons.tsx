@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import {
+  ActivityIndicator,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { type ColorName, radius, space, TOUCH_TARGET, useColors } from './theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. Nothing can be tapped without one. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Touchable({ label, style, disabled, ...rest }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      {...rest}
+      style={({ pressed }) => [
+        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, opacity: disabled ? 0.5 : pressed ? 0.7 : 1 },
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = {
+  primary: { ground: 'action', ink: 'onAction' },
+  secondary: { ground: 'actionSoft', ink: 'onActionSoft' },
+  danger: { ground: 'dangerSoft', ink: 'danger' },
+  plain: { ground: 'sunken', ink: 'text' },
+} satisfies Record<string, { ground: ColorName; ink: ColorName }>;
+
+export interface ButtonProps extends TouchableProps {
+  variant?: keyof typeof variants;
+  icon?: IconName;
+  busy?: boolean;
+  pill?: boolean;
+}
+
+const centred: ViewStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: space.sm,
+};
+
+export function Button({
+  variant = 'primary',
+  icon,
+  busy,
+  pill,
+  style,
+  disabled,
+  ...rest
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const { ground, ink } = variants[variant];
+  const shape = {
+    borderRadius: pill ? radius.pill : radius.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: pill ? space.sm : space.md,
+  };
+  return (
+    <Touchable
+      {...rest}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[centred, shape, { backgroundColor: colors[ground], maxWidth: '100%' }, style]}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors[ink]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={ink} />
+      )}
+      <Text bold color={ink} style={{ flexShrink: 1, textAlign: 'center' }}>
+        {rest.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({
+  icon,
+  style,
+  children,
+  ...rest
+}: TouchableProps & { icon: IconName; children?: ReactNode }): ReactNode {
+  return (
+    <Touchable {...rest} style={[centred, { borderRadius: radius.pill }, style]}>
+      <Icon name={icon} size={24} />
+      {children}
+    </Touchable>
+  );
+}

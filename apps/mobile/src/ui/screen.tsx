@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, type Ref, useEffect } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useOnline } from '../api';
+import { useCommonText } from '../i18n';
+import { IconButton } from './buttons';
+import { Notice } from './feedback';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+import { COLUMN_WIDTH, space, useColors } from './theme';
+
+interface Props {
+  title: string;
+  /** A first screen has no Back. */
+  root?: boolean;
+  headerRight?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** For a screen that brings its own list. */
+  fixed?: boolean;
+  width?: number;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  root,
+  headerRight,
+  footer,
+  fixed,
+  width = COLUMN_WIDTH,
+  scrollRef,
+  children,
+}: Props): ReactNode {
+  const colors = useColors();
+  const t = useCommonText();
+  const navigation = useNavigation();
+  const online = useOnline();
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const column: ViewStyle = {
+    width: '100%',
+    maxWidth: width,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  };
+
+  return (
+    <SafeAreaView style={{ flex: 1, backgroundColor: colors.ground }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <Row gap="xs" style={[column, { paddingVertical: space.sm }]}>
+          {!root && (
+            <IconButton
+              icon="back"
+              label={t('back')}
+              onPress={navigation.goBack}
+              style={{ marginLeft: -space.sm }}
+            />
+          )}
+          <Text
+            role="heading"
+            size="heading"
+            color={root ? 'action' : 'text'}
+            numberOfLines={2}
+            style={{ flex: 1 }}
+          >
+            {title}
+          </Text>
+          {headerRight}
+        </Row>
+        {!online && (
+          <View style={[column, { paddingBottom: space.sm }]}>
+            <Notice tone="wait" message={t('offline')} />
+          </View>
+        )}
+        {fixed ? (
+          <Stack style={[column, { flex: 1 }]}>{children}</Stack>
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, { gap: space.lg, paddingBottom: space.xl }]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? (
+          <View style={{ backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line }}>
+            <Stack gap="sm" style={[column, { paddingVertical: space.md }]}>
+              {footer}
+            </Stack>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
