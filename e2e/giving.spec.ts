@@ -100,3 +100,22 @@ test('an edit keeps the photo and the address', async ({ neighbour }) => {
   await expect(shown(page, 'A brass lamp, no bulb')).toBeVisible();
   expect((await api.get(`/gifts/${id}`)).body).toMatchObject({ photos, location, version: 2 });
 });
+
+test('an edit of a gift that changed meanwhile is refused once, and what was typed stays', async ({
+  neighbour,
+}) => {
+  const { page, api } = await neighbour();
+  const { id, version } = await api.publish();
+  await page.goto(`/app/gifts/${id}/edit`);
+  await field(page, 'Description').fill('A brass lamp, no bulb');
+  await api.patch(`/gifts/${id}`, { version, condition: 'broken' });
+  const reread = page.waitForResponse(
+    async (response) => response.url().endsWith(id) && (await response.json()).version === 2,
+  );
+  await button(page, 'Save').click();
+  await expect(shown(page, 'This has just changed')).toBeVisible();
+  await reread;
+  await button(page, 'Save').click();
+  await expect(button(page, 'Withdraw')).toBeVisible();
+  expect((await api.get(`/gifts/${id}`)).body.description).toBe('A brass lamp, no bulb');
+});

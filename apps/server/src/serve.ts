@@ -13,7 +13,7 @@ function networkHosts({ address, family }: AddressInfo): string[] {
     .map((entry) => entry.address);
 }
 
-function greeting({ publicUrl }: Settings, bound: AddressInfo): string {
+export function greeting({ publicUrl }: Settings, bound: AddressInfo): string {
   const address = new URL('/app/', publicUrl);
   // PORT=0 asks the system for a free port.
   if (address.port === '0') address.port = String(bound.port);

@@ -30,14 +30,16 @@ export interface PagedList<Item> {
 export function usePagedList<Item extends { id: string }>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-  options: { refetchInterval?: number; subscribed?: boolean } = {},
+  { pollMs, subscribed }: { pollMs?: number; subscribed: boolean },
 ): PagedList<Item> {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    ...options,
+    subscribed,
+    // A poll fetches every loaded page again, so a long list is polled less often.
+    refetchInterval: ({ state }) => pollMs && pollMs * (state.data?.pages.length ?? 1),
   });
   // An item that moves between two fetches can be on both pages.
   const items = useMemo(

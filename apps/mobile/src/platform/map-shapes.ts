@@ -9,6 +9,8 @@ export interface MapMarker {
   id: string;
   point: Point;
   content: ReactElement;
+  /** A label lies under the other markers. */
+  isLabel?: boolean;
   /** Makes the marker draggable. */
   onDragEnd?(point: Point): void;
 }

@@ -23,6 +23,7 @@ function WebMarker({
   drawn,
   point: { lat, lng },
   content,
+  isLabel,
   onDragEnd,
 }: MapMarker & { drawn: Drawn }): ReactNode {
   const draggable = Boolean(onDragEnd);
@@ -30,6 +31,7 @@ function WebMarker({
     () => new drawn.library.Marker({ element: document.createElement('div'), draggable }),
     [drawn, draggable],
   );
+  marker.getElement().style.zIndex = isLabel ? '0' : '1';
   const reportDrop = useEffectEvent(() => onDragEnd?.(fromLngLat(marker.getLngLat().toArray())));
   useEffect(() => {
     marker.setLngLat([lng, lat]).addTo(drawn.map);
@@ -106,7 +108,7 @@ export function MapView({
       styled.addLayer({
         id: 'ring',
         type: 'line',
-        source: { type: 'geojson', data },
+        source: { type: 'geojson', data, tolerance: 0 },
         paint: ringPaint(colors.action),
       });
   }, [styled, showsRing, lat, lng, radiusKm, colors.action]);

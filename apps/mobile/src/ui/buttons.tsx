@@ -65,7 +65,7 @@ export function Button({
   const { ground, ink } = variants[variant];
   const shape = {
     borderRadius: pill ? radius.pill : radius.control,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: pill ? space.md : space.lg,
     paddingVertical: pill ? space.sm : space.md,
   };
   return (
@@ -80,7 +80,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <Text bold color={ink} style={{ flexShrink: 1, textAlign: 'center' }}>
+      <Text bold size={pill ? 'small' : 'body'} color={ink} style={{ flexShrink: 1, textAlign: 'center' }}>
         {rest.label}
       </Text>
     </Touchable>

@@ -49,7 +49,7 @@ export function Screen({
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.ground }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <Row gap="xs" style={[column, { paddingVertical: space.sm }]}>
+        <Row gap="xs" style={[column, { minHeight: 60, paddingVertical: space.sm }]}>
           {!root && (
             <IconButton
               icon="back"

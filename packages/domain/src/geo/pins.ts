@@ -24,3 +24,14 @@ export function mergePins(pins: Pin[], degrees: number): Pin[] {
   }
   return [...squares.values()].map(merge);
 }
+
+/** Merges pins until no two are within `metres`. It compares every pair, so it is for a screenful. */
+export function spreadPins(pins: Pin[], metres: number): Pin[] {
+  const groups: [Pin, ...Pin[]][] = [];
+  for (const pin of [...pins].sort((a, b) => b.count - a.count)) {
+    const group = groups.find(([first]) => distanceMetres(first, pin) < metres);
+    if (group) group.push(pin);
+    else groups.push([pin]);
+  }
+  return groups.map(merge);
+}

@@ -8,6 +8,9 @@ import { FieldError, IconButton, Input, Row, useColors } from '../../ui';
 import { ChatContext } from './chat-service';
 import { useText } from './texts';
 
+/** A browser's text area does not grow by itself, so its height is estimated. */
+const CHARACTERS_PER_LINE = 32;
+
 export interface Outgoing {
   text: string;
   key: string;
@@ -61,6 +64,11 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
           multiline
           label={t('write')}
           placeholder={t('write')}
+          numberOfLines={
+            Platform.OS === 'web'
+              ? Math.ceil((text.length + 1) / CHARACTERS_PER_LINE) + text.split('\n').length - 1
+              : undefined
+          }
           value={text}
           onChangeText={setText}
           style={{ flex: 1, minWidth: 0, maxHeight: 120 }}

@@ -58,7 +58,7 @@ export function MessagesScreen(): ReactNode {
   const t = useText();
   const chat = use(ChatContext);
   const threads = usePagedList(['threads', 'list'], chat.listThreads, {
-    refetchInterval: LIST_POLL_MS,
+    pollMs: LIST_POLL_MS,
     subscribed: useIsFocused(),
   });
   const unread = useUnreadCount();

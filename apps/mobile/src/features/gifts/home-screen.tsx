@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { useOnline } from '../../api';
 import { useCommonText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, IconButton, Notice, Screen, Skeleton, space, Text } from '../../ui';
+import { Button, IconButton, Notice, radius, Screen, Skeleton, space, Text } from '../../ui';
 import { UnreadButton } from '../chat';
 import { PlacePicker, usePlace } from '../places';
 import { useBrowse } from './browse-store';
@@ -36,8 +36,9 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
           {browse.tilesFailed && browse.view === 'list' && <Notice tone="wait" message={t('noTiles')} />}
           {browse.view === 'map' ? <GiftMap area={area} /> : <GiftGrid area={area} />}
         </>
+      ) : place.locating ? (
+        <Skeleton heights={[48, 44, 240, 240]} />
       ) : (
-        // Shown while locating too, since a permission prompt may never be answered.
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ gap: space.md, paddingBottom: 2 * GIVE_BUTTON_HEIGHT }}
@@ -45,17 +46,16 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
           <Text size="title">{t('whereTitle')}</Text>
           <Text color="muted">{t('whereHint')}</Text>
           <PlacePicker />
-          {place.locating && <Skeleton heights={[240]} />}
         </ScrollView>
       )}
       <Button
-        pill
         icon="plus"
         label={t('giveButton')}
         disabled={!online}
         onPress={() => navigation.navigate('NewGift')}
         style={{
           position: 'absolute',
+          borderRadius: radius.pill,
           bottom: space.xxl + space.md,
           right: space.xl,
           minHeight: GIVE_BUTTON_HEIGHT,

@@ -4,6 +4,7 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { call, type PagedList, queryClient, usePagedList } from '../../api';
 
 const POLL_MS = 4000;
+const LIST_POLL_MS = 20_000;
 
 /** Polled while on screen, so that its buttons and its address follow what the other side does. */
 export function useGift(id: string): UseQueryResult<Gift> {
@@ -19,7 +20,7 @@ export function useNearbyGifts(area: GiftArea): PagedList<Gift> {
   return usePagedList(
     ['gifts', 'nearby', area],
     (cursor) => call(giftApi.nearby, { query: { ...area, cursor } }),
-    { subscribed: useIsFocused() },
+    { pollMs: LIST_POLL_MS, subscribed: useIsFocused() },
   );
 }
 

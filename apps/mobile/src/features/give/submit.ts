@@ -21,7 +21,11 @@ async function upload(file: string, delays = RETRY_DELAYS_MS, idempotencyKey = n
 }
 
 function edit({ id, version }: Pick<Gift, 'id' | 'version'>, body: GiftInput): Promise<Gift> {
-  return call(giftApi.edit, { params: { id }, body: { ...body, version } });
+  return call(
+    giftApi.edit,
+    { params: { id }, body: { ...body, version } },
+    { idempotencyKey: `edit-${id}-${version}` },
+  );
 }
 
 /**

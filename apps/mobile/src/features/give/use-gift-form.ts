@@ -40,6 +40,8 @@ export function useGiftForm(
     shouldFocusError: false,
   });
   const busy = useRef(false);
+  // An edit carries the version that the form opened with, until a refusal has told the user of a newer one.
+  const opened = useRef(gift);
 
   useEffect(
     () =>
@@ -47,14 +49,21 @@ export function useGiftForm(
         formState: { values: true },
         // A location that filled itself in is not yet a draft.
         callback: ({ values }) =>
-          void (values.photos.length > 0 || values.description ? draft.save(values) : draft.erase()),
+          void (values.photos.length > 0 || values.description
+            ? draft.save(values)
+            : draft.storage.write(undefined)),
       }),
     [form, draft],
   );
 
   const sending = useMutation({
     mutationFn: (values: GiftValues) =>
-      submitGift({ draft, values, gift, onPhotos: (photos) => form.setValue('photos', photos) }),
+      submitGift({
+        draft,
+        values,
+        gift: opened.current ?? gift,
+        onPhotos: (photos) => form.setValue('photos', photos),
+      }),
     async onSuccess(saved) {
       noteGiftChange(saved);
       onSaved(saved);
@@ -62,7 +71,9 @@ export function useGiftForm(
     },
     onError(error) {
       busy.current = false;
-      if (!isPassing(error)) noteGiftChange();
+      if (isPassing(error)) return;
+      opened.current = undefined;
+      noteGiftChange();
     },
   });
 

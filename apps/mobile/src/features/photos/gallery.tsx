@@ -19,7 +19,9 @@ export function Gallery({ photoKeys }: { photoKeys: string[] }): ReactNode {
     <View
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
       style={{
+        width: '100%',
         aspectRatio: 4 / 3,
+        maxHeight: 420,
         borderRadius: radius.card,
         overflow: 'hidden',
         backgroundColor: colors.sunken,

@@ -1,4 +1,4 @@
-import { mergePins, type Point } from '@free-goods/domain/geo';
+import { EARTH_RADIUS_M, type Point, RADIANS_PER_DEGREE, spreadPins } from '@free-goods/domain/geo';
 import type { GiftPin } from '@free-goods/domain/gifts';
 import { type ReactNode, useState } from 'react';
 import type { Bounds } from '../../platform/map-shapes';
@@ -6,7 +6,7 @@ import { radius, Text, Touchable, useColors } from '../../ui';
 import { StreetMap } from './street-map';
 import { useText } from './texts';
 
-const CLUSTER_POINTS = 80;
+const CLUSTER_POINTS = 52;
 const WORLD_POINTS_AT_ZOOM_0 = 512;
 
 interface Props {
@@ -27,9 +27,11 @@ export function PinMap({ pins, onPinPress, ...map }: Props): ReactNode {
   const t = useText();
   const colors = useColors();
   const [view, setView] = useState<{ bounds: Bounds; zoom: number }>();
+  const worldMetres = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(map.centre.lat * RADIANS_PER_DEGREE);
   const clusters = view
-    ? mergePins(pins, (360 * CLUSTER_POINTS) / WORLD_POINTS_AT_ZOOM_0 / 2 ** Math.round(view.zoom)).filter(
-        (pin) => isInside(pin, view.bounds),
+    ? spreadPins(
+        pins.filter((pin) => isInside(pin, view.bounds)),
+        (CLUSTER_POINTS * worldMetres) / WORLD_POINTS_AT_ZOOM_0 / 2 ** view.zoom,
       )
     : [];
   const markers = clusters.map((pin) => ({

@@ -4,6 +4,9 @@ import { devicePosition } from '../../platform/position';
 import { perAccount, type Stored, storedFor } from '../session';
 import type { Town } from './town-rows';
 
+/** A permission prompt may never be answered. After this long, Home offers the town box meanwhile. */
+const PATIENCE_MS = 2500;
+
 /** Where the user looks from: a town that they chose, or else the device's position. */
 class PlaceStore {
   town: Town | undefined = undefined;
@@ -14,6 +17,7 @@ class PlaceStore {
   constructor(userId: string) {
     this.saved = storedFor(userId, 'town');
     makeAutoObservable(this, { saved: false });
+    setTimeout(() => this.settle(this.device), PATIENCE_MS);
     void this.saved.read().then(async (town) => (town ? this.chooseTown(town) : this.locate()));
   }
 

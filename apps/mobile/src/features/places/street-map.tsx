@@ -45,6 +45,7 @@ export function StreetMap({ style, plain, markers, onTilesFailed, ...view }: Pro
     .filter((_, index) => index % step === 0)
     .map((town) => ({
       id: town.name,
+      isLabel: true,
       point: town,
       content: (
         <Text size="caption" color="muted">

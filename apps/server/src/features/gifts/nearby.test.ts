@@ -34,12 +34,10 @@ async function allPages(user, query) {
 
 const centres = [LUGANO, { lat: -17, lng: 179.99 }, { lat: 89.9, lng: 0 }, { lat: 0, lng: 0 }];
 const shift = fc.integer({ min: -1000, max: 1000 }).map((step) => (step / 1000) ** 3 / 2);
-const points = fc
-  .tuple(fc.constantFrom(...centres), shift, shift)
-  .map(([{ lat, lng }, north, east]) => ({
-    lat: Math.min(90, lat + north),
-    lng: ((lng + east + 540) % 360) - 180,
-  }));
+const points = fc.tuple(fc.constantFrom(...centres), shift, shift).map(([{ lat, lng }, north, east]) => ({
+  lat: Math.min(90, lat + north),
+  lng: ((lng + east + 540) % 360) - 180,
+}));
 const words = fc.subarray(['lamp', 'lamps', 'lamb', 'oak', 'tv', 'table']);
 
 test('pages and pins agree with a brute-force sort, across the date line and the pole', async () => {
