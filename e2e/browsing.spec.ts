@@ -68,3 +68,19 @@ test('offline, the list stays and Give is disabled', async ({ neighbour }) => {
   await expect(button(page, 'Give')).toBeDisabled();
   await expect(card(page, 'A brass')).toBeVisible();
 });
+
+test('when the giver cancels, the street leaves the screens that are not open too', async ({ neighbour }) => {
+  const [giver, { page, api }] = [await neighbour('Giver'), await neighbour('Taker')];
+  const path = `/gifts/${(await giver.api.publish()).id}`;
+  await api.post(`${path}/reserve`);
+  await button(page, 'Profile').click();
+  await expect(shown(page, 'Via Nassa')).toBeVisible();
+  await button(page, 'Back').click();
+  const refreshed = page.waitForResponse('**/me/reservations*');
+  await giver.api.post(`${path}/cancel`);
+  await (await refreshed).finished();
+  await page.context().setOffline(true);
+  await button(page, 'Profile').click();
+  await expect(shown(page, 'You hold no reservations')).toBeVisible();
+  await expect(page.getByText('Via Nassa')).toHaveCount(0);
+});

@@ -58,3 +58,13 @@ test.each([
 ])('a bad setting is named: %o', (env, name) => {
   expect(() => readSettings(env)).toThrow(name);
 });
+
+test('a fault is logged without the position, the search or the token', async () => {
+  const server = await startServer();
+  const user = await server.user();
+  await server.services.db.schema.dropTable('gift_cells').execute();
+  expect((await user.get('/gifts?lat=46.0123&lng=8.9456&q=wheelchair')).body.code).toBe('INTERNAL');
+  const log = server.log.join('');
+  expect(log).toContain('"route":"/gifts"');
+  for (const secret of ['46.0123', 'wheelchair', user.token, user.email]) expect(log).not.toContain(secret);
+});

@@ -11,6 +11,17 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Marks a query whose answer the other side of a handover can change. */
+export const followsThreads = { meta: { followsThreads: true } };
+
+/** Off screen too, so that no cache keeps an address after its reservation has ended. */
+export function refreshAfterThreadNews(): void {
+  void queryClient.invalidateQueries({
+    predicate: ({ meta }) => meta?.followsThreads === true,
+    refetchType: 'all',
+  });
+}
+
 export function useOnline(): boolean {
   return useSyncExternalStore(
     (notify) => onlineManager.subscribe(notify),
@@ -30,14 +41,14 @@ export interface PagedList<Item> {
 export function usePagedList<Item extends { id: string }>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-  { pollMs, subscribed }: { pollMs?: number; subscribed: boolean },
+  { pollMs, ...options }: { pollMs?: number; subscribed: boolean } & Partial<typeof followsThreads>,
 ): PagedList<Item> {
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    subscribed,
+    ...options,
     // A poll fetches every loaded page again, so a long list is polled less often.
     refetchInterval: ({ state }) => pollMs && pollMs * (state.data?.pages.length ?? 1),
   });

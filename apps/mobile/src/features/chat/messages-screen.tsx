@@ -1,8 +1,8 @@
 import type { Thread } from '@free-goods/domain/chat';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, use, useEffect } from 'react';
-import { queryClient, usePagedList } from '../../api';
+import { type ReactNode, use } from 'react';
+import { followsThreads, usePagedList } from '../../api';
 import { useFormat } from '../../i18n';
 import { Card, CountBadge, EmptyState, Loading, Row, Screen, Stack, space, Text, Touchable } from '../../ui';
 import { Thumbnail } from '../photos';
@@ -58,14 +58,12 @@ export function MessagesScreen(): ReactNode {
   const t = useText();
   const chat = use(ChatContext);
   const threads = usePagedList(['threads', 'list'], chat.listThreads, {
+    ...followsThreads,
     pollMs: LIST_POLL_MS,
     subscribed: useIsFocused(),
   });
-  const unread = useUnreadCount();
-  // The count is polled more often than the list, and brings the list up to date when it changes.
-  useEffect(() => {
-    if (unread > 0) void queryClient.invalidateQueries({ queryKey: ['threads', 'list'] });
-  }, [unread]);
+  // The count is polled more often than the list, and brings the list up to date when it rises.
+  useUnreadCount();
   return (
     <Screen fixed title={t('messages')}>
       <FlashList

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, use } from 'react';
+import { refreshAfterThreadNews } from '../../api';
 import { CountBadge, IconButton } from '../../ui';
 import { ChatContext, POLL_MS } from './chat-service';
 import { useText } from './texts';
@@ -10,7 +11,11 @@ export function useUnreadCount(): number {
   return (
     useQuery({
       queryKey: ['unread'],
-      queryFn: chat.countUnread,
+      async queryFn({ client, queryKey }) {
+        const count = await chat.countUnread();
+        if (count > (client.getQueryData<number>(queryKey) ?? count)) refreshAfterThreadNews();
+        return count;
+      },
       refetchInterval: POLL_MS,
       subscribed: useIsFocused(),
     }).data ?? 0

@@ -2,7 +2,7 @@ import type { Message } from '@free-goods/domain/chat';
 import { useIsFocused } from '@react-navigation/native';
 import { type UseMutationResult, type UseQueryResult, useMutation, useQuery } from '@tanstack/react-query';
 import { use, useEffect } from 'react';
-import { queryClient } from '../../api';
+import { queryClient, refreshAfterThreadNews } from '../../api';
 import { ChatContext, POLL_MS } from './chat-service';
 
 function joined(...parts: Message[][]): Message[] {
@@ -32,6 +32,7 @@ export function useMessages(threadId: string): {
         fresh.push(...page.items);
         after = page.nextCursor ? fresh.at(-1)?.seq : undefined;
       }
+      if (fresh.some(({ kind }) => kind !== 'text')) refreshAfterThreadNews();
       return joined(known(), fresh);
     },
     refetchInterval: POLL_MS,

@@ -1,7 +1,14 @@
 import { type Gift, type GiftArea, giftApi } from '@free-goods/domain/gifts';
 import { useIsFocused } from '@react-navigation/native';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { call, type PagedList, queryClient, usePagedList } from '../../api';
+import {
+  call,
+  followsThreads,
+  type PagedList,
+  queryClient,
+  refreshAfterThreadNews,
+  usePagedList,
+} from '../../api';
 
 const POLL_MS = 4000;
 const LIST_POLL_MS = 20_000;
@@ -11,6 +18,7 @@ export function useGift(id: string): UseQueryResult<Gift> {
   return useQuery({
     queryKey: ['gifts', 'one', id],
     queryFn: () => call(giftApi.read, { params: { id }, query: {} }),
+    ...followsThreads,
     refetchInterval: POLL_MS,
     subscribed: useIsFocused(),
   });
@@ -34,5 +42,6 @@ export function rememberGift(gift: Gift): void {
 /** After a write, or a refusal that shows the screen to be out of date. */
 export function noteGiftChange(gift?: Gift): void {
   if (gift) rememberGift(gift);
+  refreshAfterThreadNews();
   for (const subject of ['gifts', 'threads']) void queryClient.invalidateQueries({ queryKey: [subject] });
 }

@@ -4,7 +4,7 @@ import { parseSearch } from '@free-goods/domain/text';
 import { nameIn, nameKey, type Town } from './town-rows';
 import { nameShards, placeShards } from './towns/shards';
 
-export interface Address {
+interface Address {
   label: string;
   town: string;
   street?: string;
@@ -19,7 +19,7 @@ export interface GeoService {
   townsAround(centre: Point): Promise<(Point & { name: string })[]>;
 }
 
-const MAX_RESULTS = 6;
+const MAX_RESULTS = 8;
 const METRES_PER_DEGREE = 111_000;
 /** The list is dense in some countries only, so the search for the nearest town widens in steps. */
 const REACHES_M = [3000, 10_000, 30_000];

@@ -18,7 +18,9 @@ class PlaceStore {
     this.saved = storedFor(userId, 'town');
     makeAutoObservable(this, { saved: false });
     setTimeout(() => this.settle(this.device), PATIENCE_MS);
-    void this.saved.read().then(async (town) => (town ? this.chooseTown(town) : this.locate()));
+    void this.saved.read().then((town) => town && this.chooseTown(town));
+    // Even beside a chosen town, because a new gift starts where the giver stands.
+    void this.locate();
   }
 
   get point(): Point | undefined {

@@ -1,3 +1,4 @@
+import { spreadPins } from '@free-goods/domain/geo';
 import { serverApi } from '@free-goods/domain/server';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
@@ -10,7 +11,8 @@ import { radius, Text, useColors } from '../../ui';
 import { bundled, useGeoService } from './hooks';
 import { useText } from './texts';
 
-const MAX_TOWN_LABELS = 12;
+/** Names keep half the radius apart, so that they don't overlap. */
+const LABEL_GAP_METRES_PER_KM = 500;
 
 interface Props extends Omit<MapViewProps, 'styleUrl' | 'label' | 'colors' | 'onTilesFailed'> {
   style: StyleProp<ViewStyle>;
@@ -39,10 +41,13 @@ export function StreetMap({ style, plain, markers, onTilesFailed, ...view }: Pro
     ...bundled,
   });
 
-  // Evenly through the list, which is sorted by distance, so that the names don't crowd the centre.
-  const step = Math.ceil((towns.data?.length ?? 0) / MAX_TOWN_LABELS);
-  const labels = (styleUrl ? [] : (towns.data ?? []))
-    .filter((_, index) => index % step === 0)
+  const named = styleUrl ? [] : (towns.data ?? []);
+  const spots = spreadPins(
+    named.map((town) => ({ ...town, count: 1, radiusKm: 0 })),
+    view.radiusKm * LABEL_GAP_METRES_PER_KM,
+  );
+  const labels = named
+    .filter((town) => spots.some(({ lat, lng }) => lat === town.lat && lng === town.lng))
     .map((town) => ({
       id: town.name,
       isLabel: true,

@@ -1,13 +1,14 @@
 import { type Gift, type GiftState, giftApi } from '@free-goods/domain/gifts';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { call, type PagedList, usePagedList } from '../../api';
+import { call, followsThreads, type PagedList, usePagedList } from '../../api';
 import { Loading, Stack, Text } from '../../ui';
 import { GiftRows, useGiftText } from '../gifts';
 import { useText } from './texts';
 
 function useOwnList(list: 'mine' | 'myReservations', state: GiftState): PagedList<Gift> {
   return usePagedList(['gifts', list, state], (cursor) => call(giftApi[list], { query: { state, cursor } }), {
+    ...followsThreads,
     subscribed: useIsFocused(),
   });
 }

@@ -1,2 +1,2 @@
 export { giftRoutes } from './routes';
-export { insertGifts, type NewGift } from './storage';
+export { insertGifts } from './storage';

@@ -4,7 +4,7 @@ import type { Db, Tables } from '../../infra/database';
 import { cellsOf, keyOf, placeOf } from './cells';
 
 export type GiftRow = Tables['gifts'];
-export type NewGift = GiftInput & { id: string; ownerId: string; createdAt: number };
+type NewGift = GiftInput & { id: string; ownerId: string; createdAt: number };
 
 /** Keeps a statement below both databases' limit on parameters. */
 const ROWS_PER_INSERT = 500;

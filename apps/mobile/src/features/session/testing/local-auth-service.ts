@@ -1,7 +1,7 @@
 import type { User } from '@free-goods/domain/accounts';
 import type { AuthService } from '../auth-service';
 
-export const localUser: User = {
+const localUser: User = {
   id: 'local-user',
   email: 'local@example.org',
   displayName: 'Local user',
