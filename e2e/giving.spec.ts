@@ -69,8 +69,8 @@ test('an unknown town needs a pin; a picked one moves the pin, which can be drag
   await expect(shown(page, 'Pick a town from the list')).toBeVisible();
   await field(page, 'Town').fill('zurigo');
   await button(page, 'Zurich, ZH, CH').click();
-  await page.getByRole('img', { name: 'Position of the gift' }).hover();
-  const { x, y } = await page.getByRole('img', { name: 'Position of the gift' }).boundingBox();
+  await page.getByRole('img', { name: 'Pin' }).hover();
+  const { x, y } = await page.getByRole('img', { name: 'Pin' }).boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + 110, y + 22, { steps: 5 });
   await page.mouse.up();
@@ -85,7 +85,7 @@ test('a file that is no photo is named, and a fifth photo is left out', async ({
   await choosePhotos(page, Buffer.from('not a photo'));
   await expect(shown(page, "This file can't be read as a photo")).toBeVisible();
   await choosePhotos(page, ...Array(4).fill(await drawing()));
-  await expect(shown(page, 'A gift can have 4 photos')).toBeVisible();
+  await expect(shown(page, 'The limit is 4')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Remove photo/ })).toHaveCount(4);
 });
 

@@ -35,11 +35,30 @@ test('screens', async ({ neighbour, phone }) => {
     gifts.push(await giver.api.publish({ description, condition, location }, await drawing(name)));
   }
 
+  const needs = [
+    { name: 'Chairs', quantityNeeded: 4 },
+    { name: 'Desk lamps', quantityNeeded: 2 },
+  ];
+  const campaign = (
+    await giver.api.post('/campaigns', {
+      title: 'A room for homework',
+      goal: 'We are furnishing a quiet room for after school.',
+      durationDays: 7,
+      location: gifts[0].location,
+      items: needs,
+    })
+  ).body;
+  const pledge = (api) =>
+    api.post(`/campaigns/${campaign.id}/pledges`, { campaignItemId: campaign.items[0].id, quantity: 1 });
+
   for (const [look, options] of Object.entries(looks)) {
     const { page, api } = await neighbour('Taker', options);
     await save(page, `${look}-home`);
     await page.getByRole('radio').last().click();
     await save(page, `${look}-map`);
+    const pledgeId = (await pledge(api)).body.id;
+    for (const action of ['accept', 'receive']) await giver.api.post(`/pledges/${pledgeId}/${action}`);
+    await pledge(api);
     const path = `/gifts/${gifts[0].id}`;
     const { threadId } = (await api.post(`${path}/reserve`)).body;
     await api.post(`/threads/${threadId}/messages`, { text: 'Pickup at 6pm?' });
@@ -49,6 +68,9 @@ test('screens', async ({ neighbour, phone }) => {
       messages: '/messages',
       thread: `/messages/${threadId}`,
       profile: '/profile',
+      campaigns: '/campaigns',
+      campaign: `/campaigns/${campaign.id}`,
+      launch: '/campaigns/new',
       give: '/give',
     })) {
       await page.goto(`/app${address}`);
@@ -58,6 +80,8 @@ test('screens', async ({ neighbour, phone }) => {
       await giver.page.goto(`/app${path}`);
       await shown(giver.page, 'Reserved by').waitFor();
       await save(giver.page, 'phone-own-gift');
+      await giver.page.goto(`/app/campaigns/${campaign.id}`);
+      await save(giver.page, 'phone-own-campaign');
       await choosePhotos(page);
       await field(page, 'Description').fill('Lamp');
       await button(page, 'Publish').click();

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { accountRoutes, authenticate, forgetExpiredTokens } from './features/accounts';
+import { campaignRoutes, expireCampaigns } from './features/campaigns';
 import { chatRoutes } from './features/chat';
 import { giftRoutes } from './features/gifts';
 import { photoRoutes, removeUnusedPhotos } from './features/photos';
@@ -17,8 +18,15 @@ import { forgetOldUses } from './infra/rate-limits';
 import type { Services } from './infra/services';
 import type { Settings } from './infra/settings';
 
-const routes = [...accountRoutes, ...photoRoutes, ...giftRoutes, ...chatRoutes, ...serverRoutes];
-const chores = [forgetExpiredTokens, forgetOldKeys, forgetOldUses, removeUnusedPhotos];
+const routes = [
+  ...accountRoutes,
+  ...photoRoutes,
+  ...giftRoutes,
+  ...campaignRoutes,
+  ...chatRoutes,
+  ...serverRoutes,
+];
+const chores = [expireCampaigns, forgetExpiredTokens, forgetOldKeys, forgetOldUses, removeUnusedPhotos];
 
 export interface Server {
   app: FastifyInstance;

@@ -97,4 +97,14 @@ export const useErrorTexts = defineTexts('errors', {
     de: 'Ein Zeichen darin lässt sich nicht speichern',
   },
   invalid: { en: "This isn't valid", it: 'Non è valido', de: 'Das ist nicht gültig' },
+  OWN_CAMPAIGN: {
+    en: 'This is your own campaign.',
+    it: 'Questa campagna è tua.',
+    de: 'Das ist deine eigene Kampagne.',
+  },
+  ONLY_N_NEEDED: {
+    en: 'Fewer are needed by now.',
+    it: 'Ormai ne servono meno.',
+    de: 'Inzwischen werden weniger gebraucht.',
+  },
 });

@@ -6,6 +6,10 @@ export type RootParams = {
   NewGift: undefined;
   EditGift: { id: string };
   Gift: { id: string };
+  Campaigns: undefined;
+  NewCampaign: undefined;
+  EditCampaign: { id: string };
+  Campaign: { id: string };
   Messages: undefined;
   Thread: { id: string };
   Profile: undefined;

@@ -10,6 +10,7 @@ import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
+import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import RadarIcon from 'lucide-react-native/icons/radar';
@@ -21,6 +22,7 @@ import type { ReactNode } from 'react';
 import { type ColorName, useColors } from './theme';
 
 const icons = {
+  campaign: MegaphoneIcon,
   back: ArrowLeftIcon,
   close: XIcon,
   plus: PlusIcon,

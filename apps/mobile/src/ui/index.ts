@@ -4,6 +4,7 @@ export * from './fields';
 export * from './icon';
 export * from './illustration';
 export * from './layout';
+export * from './rows';
 export * from './screen';
 export * from './segmented';
 export * from './sheet';

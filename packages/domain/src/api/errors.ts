@@ -7,6 +7,7 @@ export const errors = {
   WRONG_CREDENTIALS: [401, 'The e-mail address or the password is wrong.'],
   FORBIDDEN: [403, 'This is not yours to do.'],
   OWN_GIFT: [403, 'You cannot reserve your own gift.'],
+  OWN_CAMPAIGN: [403, 'You cannot donate to your own campaign.'],
   NOT_FOUND: [404, 'Not found.'],
   EMAIL_IN_USE: [409, 'This e-mail address already has an account.'],
   ALREADY_RESERVED: [409, 'Already reserved.'],
@@ -14,6 +15,7 @@ export const errors = {
   WRONG_STATE: [409, 'This is not possible in the current state.'],
   STALE: [409, 'This has changed since you read it.'],
   KEY_REUSED: [409, 'This Idempotency-Key was used for another request.'],
+  ONLY_N_NEEDED: [409, 'Fewer are still needed; see data.open.'],
   TOO_LARGE: [413, 'The request is too large.'],
   RATE_LIMITED: [429, 'Too many attempts; see Retry-After.'],
   INTERNAL: [500, 'Something went wrong on the server.'],
@@ -39,6 +41,8 @@ export type FieldCode = (typeof fieldCodes)[number];
 export interface ErrorData {
   /** For VALIDATION: each field's path, such as `location.town`, and what is wrong with it. */
   fields?: Record<string, FieldCode>;
+  /** For ONLY_N_NEEDED: how many are. */
+  open?: number;
   retryAfterSeconds?: number;
 }
 

@@ -6,7 +6,20 @@ import { paragraph } from '../text';
 export const messageLimits = { min: 1, max: 2000 } as const;
 
 /** Lines that the server adds to a thread. They have no text: each reader's app words them. */
-export const eventKinds = ['reserved', 'cancelled', 'collected', 'given', 'withdrawn', 'edited'] as const;
+export const eventKinds = [
+  'reserved',
+  'cancelled',
+  'collected',
+  'given',
+  'withdrawn',
+  'edited',
+  'pledged',
+  'accepted',
+  'declined',
+  'received',
+  'unpledged',
+  'closed',
+] as const;
 
 export const messageInput = z.object({ text: paragraph(messageLimits) });
 
@@ -24,7 +37,7 @@ export const message = z.object({
 
 export const thread = z.object({
   id: z.string(),
-  kind: z.enum(['gift']),
+  kind: z.enum(['gift', 'pledge']),
   refId: z.string(),
   memberIds: z.array(z.string()),
   other: person.extend({ deleted: z.boolean() }),

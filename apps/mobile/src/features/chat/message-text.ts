@@ -6,6 +6,7 @@ export function useMessageText(): (message: Message, other: Thread['other']) => 
   const t = useText();
   return ({ kind, text, senderId }, other) => {
     if (kind === 'text') return text;
+    if (kind === 'closed') return t(kind);
     return senderId === other.id ? t(`${kind}Other`, { name: other.displayName }) : t(`${kind}Own`);
   };
 }

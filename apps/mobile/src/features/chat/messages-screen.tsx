@@ -4,7 +4,19 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, use } from 'react';
 import { followsThreads, usePagedList } from '../../api';
 import { useFormat } from '../../i18n';
-import { Card, CountBadge, EmptyState, Loading, Row, Screen, Stack, space, Text, Touchable } from '../../ui';
+import {
+  Card,
+  CountBadge,
+  EmptyState,
+  Icon,
+  Loading,
+  Row,
+  Screen,
+  Stack,
+  space,
+  Text,
+  Touchable,
+} from '../../ui';
 import { Thumbnail } from '../photos';
 import { ChatContext, LIST_POLL_MS } from './chat-service';
 import { useMessageText } from './message-text';
@@ -29,7 +41,13 @@ function ThreadRow({
       style={{ marginBottom: space.sm }}
     >
       <Card style={{ flexDirection: 'row', alignItems: 'center' }}>
-        <Thumbnail photoKey={subject.photo} side={64} />
+        {subject.photo ? (
+          <Thumbnail photoKey={subject.photo} side={64} />
+        ) : (
+          <Stack style={{ width: 64, alignItems: 'center' }}>
+            <Icon name="campaign" size={32} color="action" />
+          </Stack>
+        )}
         <Stack style={{ flex: 1, gap: 0 }}>
           <Row>
             <Text bold numberOfLines={1} style={{ flex: 1 }}>

@@ -81,4 +81,59 @@ export const useText = defineTexts('chat', {
     it: '{{name}} ha modificato i dettagli',
     de: '{{name}} hat die Angaben geändert',
   },
+  pledgedOwn: {
+    en: 'You made this pledge',
+    it: 'Hai fatto questa offerta',
+    de: 'Du hast diese Spende zugesagt',
+  },
+  pledgedOther: {
+    en: '{{name}} made this pledge',
+    it: '{{name}} ha fatto questa offerta',
+    de: '{{name}} hat diese Spende zugesagt',
+  },
+  acceptedOwn: {
+    en: 'You accepted the pledge',
+    it: 'Hai accettato l’offerta',
+    de: 'Du hast die Zusage angenommen',
+  },
+  acceptedOther: {
+    en: '{{name}} accepted the pledge',
+    it: '{{name}} ha accettato l’offerta',
+    de: '{{name}} hat die Zusage angenommen',
+  },
+  declinedOwn: {
+    en: 'You declined the pledge',
+    it: 'Hai rifiutato l’offerta',
+    de: 'Du hast die Zusage abgelehnt',
+  },
+  declinedOther: {
+    en: '{{name}} declined the pledge',
+    it: '{{name}} ha rifiutato l’offerta',
+    de: '{{name}} hat die Zusage abgelehnt',
+  },
+  receivedOwn: {
+    en: 'You received the donation',
+    it: 'Hai ricevuto la donazione',
+    de: 'Du hast die Spende erhalten',
+  },
+  receivedOther: {
+    en: '{{name}} received the donation',
+    it: '{{name}} ha ricevuto la donazione',
+    de: '{{name}} hat die Spende erhalten',
+  },
+  unpledgedOwn: {
+    en: 'You cancelled the pledge',
+    it: 'Hai annullato l’offerta',
+    de: 'Du hast die Zusage zurückgezogen',
+  },
+  unpledgedOther: {
+    en: '{{name}} cancelled the pledge',
+    it: '{{name}} ha annullato l’offerta',
+    de: '{{name}} hat die Zusage zurückgezogen',
+  },
+  closed: {
+    en: 'The campaign is over, so the pledge is cancelled',
+    it: 'La campagna è finita e l’offerta è annullata',
+    de: 'Die Kampagne ist vorbei, die Zusage entfällt',
+  },
 });

@@ -2,8 +2,7 @@ import type { Gift, GiftState } from '@free-goods/domain/gifts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { PagedList } from '../../api';
-import { useCommonText } from '../../i18n';
-import { Button, Card, Icon, Loading, Row, Stack, Tag, Text, type Tone, Touchable } from '../../ui';
+import { Card, Icon, Row, Rows, Stack, Tag, Text, type Tone, Touchable } from '../../ui';
 import { Thumbnail } from '../photos';
 import { useUserId } from '../session';
 import { rememberGift } from './queries';
@@ -71,18 +70,15 @@ export function GiftRows({
   empty: string;
   onOpen?(): void;
 }): ReactNode {
-  const common = useCommonText();
   return (
-    <Stack gap="sm">
-      <Loading query={list} skeleton={[96]}>
-        {list.items.length === 0 && <Text color="muted">{empty}</Text>}
-      </Loading>
-      {list.items.map((gift) => (
+    <Rows
+      list={list}
+      empty={empty}
+      row={(gift) => (
         <Card key={gift.id}>
           <GiftSummary gift={gift} onOpen={onOpen} />
         </Card>
-      ))}
-      {list.hasMore && <Button variant="plain" label={common('showMore')} onPress={list.loadMore} />}
-    </Stack>
+      )}
+    />
   );
 }

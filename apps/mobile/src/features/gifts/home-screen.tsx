@@ -24,6 +24,7 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
   const area = place.point && { ...place.point, radiusKm: browse.radiusKm, q: browse.search };
   const links = (
     <>
+      <IconButton icon="campaign" label={t('campaigns')} onPress={() => navigation.navigate('Campaigns')} />
       <UnreadButton />
       <IconButton icon="user" label={t('profile')} onPress={() => navigation.navigate('Profile')} />
     </>

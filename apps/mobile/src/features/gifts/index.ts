@@ -1,3 +1,4 @@
+export { useBrowse } from './browse-store';
 export { GiftRows } from './gift-rows';
 export { GiftScreen } from './gift-screen';
 export { HomeScreen } from './home-screen';

@@ -108,4 +108,5 @@ export const useGiftText = defineTexts('gifts', {
     it: 'Un’eventuale prenotazione decade. Non si può tornare indietro.',
     de: 'Eine Reservierung endet damit. Das lässt sich nicht zurücknehmen.',
   },
+  campaigns: { en: 'Campaigns', it: 'Campagne', de: 'Kampagnen' },
 });

@@ -1,14 +1,9 @@
 import type { Condition, Gift, GiftInput } from '@free-goods/domain/gifts';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { photoFiles } from '../../platform/photo-files';
-import type { LocationDraft } from '../places';
+import type { DraftPhoto } from '../photos';
+import { type LocationDraft, locationDraftOf } from '../places';
 import { namesStoredFor, type Stored, session, storedFor } from '../session';
-
-/** `file` names a photo on this device, and `key` the same on the server. It has one or both. */
-export interface DraftPhoto {
-  file?: string;
-  key?: string;
-}
 
 export interface GiftValues {
   photos: DraftPhoto[];
@@ -31,12 +26,11 @@ interface Saved {
 const NAME_PREFIX = 'draft/';
 
 export function valuesOf(gift: Gift | undefined): GiftValues {
-  const { lat, lng, town = '', street, houseNumber } = gift?.location ?? {};
   return {
     photos: gift?.photos.map((key) => ({ key })) ?? [],
     description: gift?.description ?? '',
     condition: gift?.condition ?? 'working',
-    location: { lat, lng, town, pinnedTown: town, street: street ?? '', houseNumber: houseNumber ?? '' },
+    location: locationDraftOf(gift?.location),
   };
 }
 

@@ -9,8 +9,8 @@ import { useCommonText, useErrorText, useFieldText } from '../../i18n';
 import { Button, Confirm, Notice, Screen, Segmented, Stack, Text, TextField } from '../../ui';
 import { UnreadButton } from '../chat';
 import { useGiftText } from '../gifts';
+import { ADDING_PHOTOS, PhotoField } from '../photos';
 import { LocationField } from '../places';
-import { ADDING_PHOTOS, PhotoField } from './photo-field';
 import { useText } from './texts';
 import { type GiftFormOptions, useGiftForm } from './use-gift-form';
 
@@ -73,6 +73,8 @@ export function GiftForm(options: GiftFormOptions): ReactNode {
         name="photos"
         render={({ field }) => (
           <PhotoField
+            label={t('photos')}
+            max={giftLimits.photos.max}
             photos={field.value}
             onChange={field.onChange}
             missing={Boolean(errors.photos)}
@@ -123,6 +125,7 @@ export function GiftForm(options: GiftFormOptions): ReactNode {
         name="location"
         render={({ field }) => (
           <LocationField
+            privacyNote={t('privacy')}
             value={field.value}
             onChange={field.onChange}
             errors={errors.location}

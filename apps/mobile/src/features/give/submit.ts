@@ -1,24 +1,7 @@
 import { type Gift, type GiftInput, giftApi, giftInput } from '@free-goods/domain/gifts';
-import { photoApi } from '@free-goods/domain/photos';
-import { ApiError, call, isPassing, newId } from '../../api';
-import { photoFiles } from '../../platform/photo-files';
-import type { Draft, DraftPhoto, GiftValues } from './draft';
-
-const UPLOAD_TIMEOUT_MS = 30_000;
-const RETRY_DELAYS_MS = [500, 1000, 2000];
-
-async function upload(file: string, delays = RETRY_DELAYS_MS, idempotencyKey = newId()): Promise<string> {
-  const form = new FormData();
-  form.append('file', await photoFiles.read(file));
-  try {
-    return (await call(photoApi.upload, {}, { form, idempotencyKey, timeoutMs: UPLOAD_TIMEOUT_MS })).key;
-  } catch (error) {
-    const [delay, ...later] = delays;
-    if (delay === undefined || !isPassing(error)) throw error;
-    await new Promise((resolve) => setTimeout(resolve, delay));
-    return upload(file, later, idempotencyKey);
-  }
-}
+import { ApiError, call, newId } from '../../api';
+import { type DraftPhoto, uploadPhoto } from '../photos';
+import type { Draft, GiftValues } from './draft';
 
 function edit({ id, version }: Pick<Gift, 'id' | 'version'>, body: GiftInput): Promise<Gift> {
   return call(
@@ -61,7 +44,7 @@ async function uploadAndSave({ draft, values, gift, onPhotos }: Submission): Pro
   const photos = [...values.photos];
   for (const [index, { file, key }] of values.photos.entries()) {
     if (key || !file) continue;
-    photos[index] = { file, key: await upload(file) };
+    photos[index] = { file, key: await uploadPhoto(file) };
     onPhotos([...photos]);
   }
   const body = giftInput.parse({ ...values, photos: photos.map(({ key }) => key) });

@@ -4,30 +4,6 @@ export const useText = defineTexts('give', {
   newGift: { en: 'New gift', it: 'Nuovo regalo', de: 'Neues Geschenk' },
   editGift: { en: 'Edit gift', it: 'Modifica regalo', de: 'Geschenk bearbeiten' },
   photos: { en: 'Photos', it: 'Foto', de: 'Fotos' },
-  library: { en: 'Choose photos', it: 'Scegli foto', de: 'Fotos wählen' },
-  camera: { en: 'Take photo', it: 'Scatta foto', de: 'Foto machen' },
-  remove: {
-    en: 'Remove photo {{number}}',
-    it: 'Rimuovi la foto {{number}}',
-    de: 'Foto {{number}} entfernen',
-  },
-  uploading: { en: 'Uploading…', it: 'Invio…', de: 'Lädt hoch …' },
-  uploaded: { en: 'Uploaded', it: 'Caricata', de: 'Hochgeladen' },
-  noPhoto: {
-    en: 'Add at least one photo',
-    it: 'Aggiungi almeno una foto',
-    de: 'Füg mindestens ein Foto hinzu',
-  },
-  tooMany: {
-    en: 'A gift can have {{max}} photos, so the others were left out.',
-    it: 'Un regalo può avere {{max}} foto: le altre sono state escluse.',
-    de: 'Ein Geschenk kann {{max}} Fotos haben, die übrigen wurden weggelassen.',
-  },
-  noCamera: {
-    en: "The camera isn't available. Allow it in the settings, or choose a photo.",
-    it: 'La fotocamera non è disponibile. Consentila nelle impostazioni o scegli una foto.',
-    de: 'Die Kamera ist nicht verfügbar. Erlaub sie in den Einstellungen oder wähl ein Foto.',
-  },
   uploadFailed: {
     en: "This couldn't be sent. Your draft is kept.",
     it: 'Invio non riuscito. La bozza è al sicuro.',
@@ -54,5 +30,10 @@ export const useText = defineTexts('give', {
     en: 'What you entered and its photos are lost.',
     it: 'Ciò che hai scritto e le foto vanno persi.',
     de: 'Deine Eingaben und Fotos gehen verloren.',
+  },
+  privacy: {
+    en: 'Only the person who reserves sees the street. Others see the town and a rough position.',
+    it: 'Solo chi prenota vede la via. Gli altri vedono la località e una posizione approssimativa.',
+    de: 'Nur wer reserviert, sieht die Straße. Alle anderen sehen den Ort und eine ungefähre Lage.',
   },
 });

@@ -1,5 +1,5 @@
 export { useGeoService } from './hooks';
-export { type LocationDraft, withTypedTown } from './location-draft';
+export { type LocationDraft, locationDraftOf, withTypedTown } from './location-draft';
 export { LocationField } from './location-field';
 export { PinMap } from './pin-map';
 export { PlacePicker } from './place-picker';

@@ -1,4 +1,4 @@
-import type { Point } from '@free-goods/domain/geo';
+import type { Location, Point } from '@free-goods/domain/geo';
 import type { GeoService } from './geo-service';
 import { nameKey, type Town } from './town-rows';
 
@@ -8,6 +8,11 @@ export interface LocationDraft extends Partial<Point> {
   houseNumber: string;
   /** The town's name when the pin was last placed. If it still stands, the pin is the better guide. */
   pinnedTown: string;
+}
+
+export function locationDraftOf(location: Location | undefined): LocationDraft {
+  const { lat, lng, town = '', street, houseNumber } = location ?? {};
+  return { lat, lng, town, pinnedTown: town, street: street ?? '', houseNumber: houseNumber ?? '' };
 }
 
 export function pointOf({ lat, lng }: LocationDraft): Point | undefined {

@@ -20,6 +20,8 @@ interface Props {
   /** Field codes. An error in `lat` means that there is no pin yet. */
   errors: Partial<Record<keyof LocationDraft, { message?: string }>> | undefined;
   townRef: Ref<TextInput>;
+  /** Says who will see the street. */
+  privacyNote: string;
 }
 
 export const LocationField = observer(function LocationField({
@@ -27,6 +29,7 @@ export const LocationField = observer(function LocationField({
   onChange,
   errors,
   townRef,
+  privacyNote,
 }: Props): ReactNode {
   const t = useText();
   const fieldText = useFieldText();
@@ -116,7 +119,7 @@ export const LocationField = observer(function LocationField({
       <TextField {...field('street')} hint={t('optional')} autoComplete="address-line1" />
       <TextField {...field('houseNumber')} hint={t('optional')} />
       <Text size="small" color="muted">
-        {t('privacy')}
+        {privacyNote}
       </Text>
     </Stack>
   );

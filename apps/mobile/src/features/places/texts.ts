@@ -24,16 +24,11 @@ export const useText = defineTexts('places', {
   street: { en: 'Street', it: 'Via', de: 'Straße' },
   houseNumber: { en: 'House number', it: 'Numero civico', de: 'Hausnummer' },
   optional: { en: 'Optional', it: 'Facoltativo', de: 'Optional' },
-  pin: { en: 'Position of the gift', it: 'Posizione del regalo', de: 'Standort des Geschenks' },
+  pin: { en: 'Pin', it: 'Segnaposto', de: 'Nadel' },
   movePin: {
     en: 'Drag the pin, or tap the map, to correct the place.',
     it: 'Trascina il segnaposto o tocca la mappa per correggere il luogo.',
     de: 'Zieh die Nadel oder tipp auf die Karte, um den Ort zu ändern.',
-  },
-  privacy: {
-    en: 'Only the person who reserves sees the street. Others see the town and a rough position.',
-    it: 'Solo chi prenota vede la via. Gli altri vedono la località e una posizione approssimativa.',
-    de: 'Nur wer reserviert, sieht die Straße. Alle anderen sehen den Ort und eine ungefähre Lage.',
   },
   needsPoint: {
     en: 'Pick a town from the list or use your position, then place the pin',

@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { useErrorText } from '../../i18n';
 import { Button, Card, Confirm, FieldError, Screen, Stack, Text } from '../../ui';
+import { OwnCampaigns } from '../campaigns';
 import { UnreadButton } from '../chat';
 import { LanguagePicker, session } from '../session';
 import { OwnGifts, OwnReservations } from './own-gifts';
@@ -33,6 +34,7 @@ export const ProfileScreen = observer(function ProfileScreen(): ReactNode {
       </Card>
       <OwnReservations />
       <OwnGifts />
+      <OwnCampaigns />
       {asking && (
         <Confirm
           question={t('signOutQuestion')}

@@ -1,20 +1,16 @@
 import type { Page, PageQuery } from '@free-goods/domain/api';
-import { metresOfSquaredChord, type Point, squaredChordOfMetres, toVector } from '@free-goods/domain/geo';
+import { metresOfSquaredChord, squaredChordOfMetres } from '@free-goods/domain/geo';
 import type { GiftArea } from '@free-goods/domain/gifts';
 import { parseSearch, type Search } from '@free-goods/domain/text';
-import { type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { type Db, isAnyOf, type Tables } from '../../infra/database';
+import { squaredChordFrom } from '../../infra/locations';
 import { type Cursor, readCursor, toPage } from '../../infra/paging';
 import { boxAround, EVERY_GIFT, KEY_LENGTH, keyOf } from './cells';
 
 const FIRST_RING_M = 500;
 
 type Cells = SelectQueryBuilder<Tables, 'gift_cells', object>;
-
-function squaredChordFrom(centre: Point): RawBuilder<number> {
-  const { x, y, z } = toVector(centre);
-  return sql`((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
-}
 
 // Terms are letters and digits only, so none of them is a wildcard.
 function isLikeAny(column: string, patterns: string[]): Expression<SqlBool> {

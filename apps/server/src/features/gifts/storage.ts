@@ -1,6 +1,7 @@
 import type { GiftInput } from '@free-goods/domain/gifts';
 import { searchTermsOf } from '@free-goods/domain/text';
 import type { Db, Tables } from '../../infra/database';
+import { locationColumns } from '../../infra/locations';
 import { cellsOf, keyOf, placeOf } from './cells';
 
 export type GiftRow = Tables['gifts'];
@@ -25,11 +26,7 @@ export function contentColumns({ photos, description, condition, location }: Gif
     description,
     terms: [...terms].join(''),
     condition,
-    lat: location.lat,
-    lng: location.lng,
-    town: location.town,
-    street: location.street || null,
-    house_number: location.houseNumber || null,
+    ...locationColumns(location),
   };
 }
 

@@ -1,13 +1,7 @@
-import {
-  distanceMetres,
-  type Location,
-  labelOf,
-  type Point,
-  publicPoint,
-  roundedKm,
-} from '@free-goods/domain/geo';
+import { distanceMetres, type Point, publicPoint, roundedKm } from '@free-goods/domain/geo';
 import { actionsFor, type Gift, type GiftFacts, roleOf, seesAddress } from '@free-goods/domain/gifts';
 import { toIso } from '../../infra/clock';
+import { locationView } from '../../infra/locations';
 import type { GiftRow } from './storage';
 
 export type NamedGiftRow = GiftRow & { owner_name: string; taker_name: string | null };
@@ -43,16 +37,9 @@ function reservationView(row: NamedGiftRow): Reservation {
   };
 }
 
-function locationView(row: GiftRow, { lat, lng }: Point, withAddress: boolean): Location {
-  const street = withAddress ? row.street : null;
-  const houseNumber = withAddress ? row.house_number : null;
-  return { lat, lng, town: row.town, street, houseNumber, label: labelOf(row.town, street, houseNumber) };
-}
-
 export function giftView(row: NamedGiftRow, viewerId: string, position?: Point): Gift {
   const facts = factsOf(row);
   const role = roleOf(facts, viewerId);
-  const point = publicPoint(row);
   return {
     id: row.id,
     ownerId: row.owner_id,
@@ -60,8 +47,8 @@ export function giftView(row: NamedGiftRow, viewerId: string, position?: Point):
     photos: JSON.parse(row.photos),
     description: row.description,
     condition: row.condition,
-    location: locationView(row, role === 'giver' ? row : point, seesAddress(facts, viewerId)),
-    distanceKm: position ? roundedKm(distanceMetres(position, point)) : null,
+    location: locationView(row, { exactPoint: role === 'giver', address: seesAddress(facts, viewerId) }),
+    distanceKm: position ? roundedKm(distanceMetres(position, publicPoint(row))) : null,
     state: row.state,
     version: row.version,
     actions: actionsFor(facts, viewerId),

@@ -1,4 +1,5 @@
 import { invalidField } from '@free-goods/domain/api';
+import { isAnyOf } from '../../infra/database';
 import type { Write } from '../../infra/services';
 
 /** Makes `keys` the photos of the item `usedBy`. Only their uploader may, and the ones let go begin to age. */
@@ -7,27 +8,29 @@ export async function attachPhotos(
   userId: string,
   usedBy: string,
   keys: string[],
+  pathOf = (index: number): string => `photos.${index}`,
 ): Promise<void> {
   const own = await db
     .updateTable('photos')
     .set({ unused_since: null })
-    .where('key', 'in', keys)
+    .where(isAnyOf(db, 'key', keys))
     .where('user_id', '=', userId)
     .returning('key')
     .execute();
   const ownKeys = new Set(own.map(({ key }) => key));
   const unknown = keys.findIndex((key) => !ownKeys.has(key));
-  if (unknown >= 0) throw invalidField(`photos.${unknown}`, 'unknown_photo');
+  if (unknown >= 0) throw invalidField(pathOf(unknown), 'unknown_photo');
 
   const former = await db
     .deleteFrom('photo_uses')
     .where('used_by', '=', usedBy)
     .returning('photo_key')
     .execute();
-  await db
-    .insertInto('photo_uses')
-    .values(own.map(({ key }) => ({ photo_key: key, used_by: usedBy })))
-    .execute();
+  if (own.length > 0)
+    await db
+      .insertInto('photo_uses')
+      .values(own.map(({ key }) => ({ photo_key: key, used_by: usedBy })))
+      .execute();
   if (former.length === 0) return;
   await db
     .updateTable('photos')

@@ -8,7 +8,7 @@ import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 
 export { isAnyOf, lockName, lockRow } from './portable';
-export type { Db, Tables } from './tables';
+export type { Db, LocationColumns, Tables } from './tables';
 
 /** Opens the database and brings it up to date. One from a newer release is refused. */
 export async function openDatabase({ databaseUrl, dataDir }: Settings, log: Logger): Promise<Db> {

@@ -16,11 +16,11 @@ function isPostgres<Schema>(db: Kysely<Schema>): boolean {
 
 /**
  * Holds a row until the transaction ends. On SQLite a transaction already holds the whole file.
- * To rule out deadlocks, lock in this order: user, gift, photos, thread.
+ * To rule out deadlocks, lock in this order: user, gift or campaign, photos, thread.
  */
 export async function lockRow(
   db: Db,
-  table: 'users' | 'sign_ins' | 'gifts' | 'threads',
+  table: 'users' | 'sign_ins' | 'gifts' | 'campaigns' | 'threads',
   id: string,
 ): Promise<void> {
   if (isPostgres(db)) await db.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();

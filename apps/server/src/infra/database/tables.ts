@@ -1,7 +1,17 @@
 import type { Language } from '@free-goods/domain/accounts';
+import type { CampaignState, PledgeState } from '@free-goods/domain/campaigns';
 import type { Message, Thread } from '@free-goods/domain/chat';
+import type { Vector } from '@free-goods/domain/geo';
 import type { Condition, GiftState } from '@free-goods/domain/gifts';
 import type { Kysely } from 'kysely';
+
+export interface LocationColumns {
+  lat: number;
+  lng: number;
+  town: string;
+  street: string | null;
+  house_number: string | null;
+}
 
 /** Times are milliseconds since the epoch, from the server's clock. */
 export interface Tables {
@@ -31,7 +41,7 @@ export interface Tables {
   };
   photos: { key: string; user_id: string; unused_since: number | null };
   photo_uses: { photo_key: string; used_by: string };
-  gifts: {
+  gifts: LocationColumns & {
     id: string;
     owner_id: string;
     /** A JSON list of photo keys, in order. */
@@ -40,11 +50,6 @@ export interface Tables {
     /** The description's search terms, each after a space. */
     terms: string;
     condition: Condition;
-    lat: number;
-    lng: number;
-    town: string;
-    street: string | null;
-    house_number: string | null;
     state: GiftState;
     reserved_by: string | null;
     reserved_at: number | null;
@@ -63,6 +68,36 @@ export interface Tables {
     x: number;
     y: number;
     z: number;
+  };
+  campaigns: LocationColumns &
+    Vector & {
+      id: string;
+      owner_id: string;
+      title: string;
+      goal: string;
+      cover_photo: string | null;
+      start_at: number;
+      end_at: number;
+      state: CampaignState;
+      version: number;
+    };
+  campaign_items: {
+    id: string;
+    campaign_id: string;
+    position: number;
+    name: string;
+    needed: number;
+    received: number;
+  };
+  pledges: {
+    id: string;
+    campaign_id: string;
+    item_id: string;
+    donor_id: string;
+    quantity: number;
+    state: PledgeState;
+    thread_id: string;
+    created_at: number;
   };
   threads: {
     id: string;

@@ -4,6 +4,7 @@ import { createRequestRecords } from './0002-request-records';
 import { createPhotos } from './0003-photos';
 import { createChat } from './0004-chat';
 import { createGifts } from './0005-gifts';
+import { createCampaigns } from './0006-campaigns';
 
 /** A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const migrations: Record<string, Migration> = {
   '0003-photos': { up: createPhotos },
   '0004-chat': { up: createChat },
   '0005-gifts': { up: createGifts },
+  '0006-campaigns': { up: createCampaigns },
 };

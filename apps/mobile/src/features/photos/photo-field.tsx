@@ -1,4 +1,3 @@
-import { giftLimits } from '@free-goods/domain/gifts';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import * as Picker from 'expo-image-picker';
@@ -8,11 +7,15 @@ import { ApiError, newId, photoUrl } from '../../api';
 import { useErrorText } from '../../i18n';
 import { photoFiles } from '../../platform/photo-files';
 import { Button, FieldError, IconButton, Row, radius, Stack, space, Tag, Text, useColors } from '../../ui';
-import type { DraftPhoto } from './draft';
 import { useText } from './texts';
 
 const TILE_SIDE = 108;
-const { max } = giftLimits.photos;
+
+/** `file` names a photo on this device, and `key` the same on the server. It has one or both. */
+export interface DraftPhoto {
+  file?: string;
+  key?: string;
+}
 
 interface TileProps {
   photo: DraftPhoto;
@@ -57,6 +60,8 @@ function Tile({ photo: { file, key = '' }, number, sending, onRemove }: TileProp
 }
 
 interface Props {
+  label: string;
+  max: number;
   photos: DraftPhoto[];
   onChange(photos: DraftPhoto[]): void;
   missing: boolean;
@@ -65,7 +70,7 @@ interface Props {
 
 export const ADDING_PHOTOS = ['adding photos'];
 
-export function PhotoField({ photos, onChange, missing, sending }: Props): ReactNode {
+export function PhotoField({ label, max, photos, onChange, missing, sending }: Props): ReactNode {
   const t = useText();
   const errorText = useErrorText();
   const [problem, setProblem] = useState<string>();
@@ -112,7 +117,7 @@ export function PhotoField({ photos, onChange, missing, sending }: Props): React
   return (
     <Stack gap="sm">
       <Text size="small" bold>
-        {t('photos')}
+        {label}
       </Text>
       {photos.length > 0 && (
         <Row wrap>

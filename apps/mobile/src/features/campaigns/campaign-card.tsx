@@ -1,0 +1,66 @@
+import { type Campaign, ENDING_SOON_DAYS } from '@free-goods/domain/campaigns';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Row, radius, Stack, space, Tag, Text, Touchable, useColors } from '../../ui';
+import { Thumbnail } from '../photos';
+import { useCampaignText } from './texts';
+
+export function Progress({
+  campaign: { title, progress, state, daysLeft },
+}: {
+  campaign: Campaign;
+}): ReactNode {
+  const t = useCampaignText();
+  const colors = useColors();
+  const time = daysLeft > 1 ? t('daysLeft', { days: daysLeft }) : t('lastDay');
+  return (
+    <Stack gap="sm">
+      <View
+        role="progressbar"
+        aria-label={title}
+        aria-valuenow={progress}
+        style={{
+          height: space.md,
+          borderRadius: radius.pill,
+          backgroundColor: colors.line,
+          overflow: 'hidden',
+        }}
+      >
+        <View style={{ flex: 1, width: `${progress}%`, backgroundColor: colors.action }} />
+      </View>
+      <Row style={{ justifyContent: 'space-between' }}>
+        <Text bold>{`${progress}%`}</Text>
+        <Tag
+          label={state === 'active' ? time : t(state)}
+          tone={state === 'active' && daysLeft <= ENDING_SOON_DAYS ? 'wait' : 'neutral'}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+export function CampaignCard({ campaign }: { campaign: Campaign }): ReactNode {
+  const navigation = useNavigation();
+  const { id, title, coverPhoto, location, progress } = campaign;
+  return (
+    <Touchable
+      label={`${title}, ${location.town}, ${progress}%`}
+      onPress={() => navigation.navigate('Campaign', { id })}
+      style={{ marginBottom: space.sm }}
+    >
+      <Card>
+        <Row gap="md">
+          {coverPhoto && <Thumbnail photoKey={coverPhoto} side={64} />}
+          <Stack gap="xs" style={{ flex: 1 }}>
+            <Text bold>{title}</Text>
+            <Text size="small" color="muted">
+              {location.town}
+            </Text>
+          </Stack>
+        </Row>
+        <Progress campaign={campaign} />
+      </Card>
+    </Touchable>
+  );
+}

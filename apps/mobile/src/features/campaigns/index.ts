@@ -1,0 +1,5 @@
+export { CampaignScreen } from './campaign-screen';
+export { CampaignsScreen } from './campaigns-screen';
+export { EditCampaignScreen, NewCampaignScreen } from './form-screens';
+export { OwnCampaigns } from './own-campaigns';
+export { PledgeThreadCard } from './pledge-card';

@@ -1,0 +1,2 @@
+export { expireCampaigns } from './commands';
+export { campaignRoutes } from './routes';
