@@ -3,9 +3,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type RootParams = {
   Welcome: undefined;
   Home: undefined;
-  NewGift: undefined;
+  /** `again` names a withdrawn gift to start from. */
+  NewGift: { again: string } | undefined;
   EditGift: { id: string };
-  Gift: { id: string };
+  Gift: { id: string; justPublished?: boolean };
   Campaigns: undefined;
   NewCampaign: undefined;
   EditCampaign: { id: string };
