@@ -1,6 +1,7 @@
 // Installs and builds whatever is missing or out of date.
 import {
   copyFileSync,
+  cpSync,
   mkdirSync,
   readdirSync,
   readFileSync,
@@ -10,6 +11,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { completeServiceWorker } from './service-worker.mjs';
 import { run, whenChanged } from './steps.mjs';
 
 const COMMON_INPUTS = ['package-lock.json', 'scripts/set-up.mjs', 'packages/domain/src'];
@@ -24,15 +26,23 @@ await whenChanged(['package-lock.json'], 'node_modules/.stamp', () => {
 await whenChanged([...COMMON_INPUTS, 'apps/server/src'], 'dist/server.stamp', async () => {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  rmSync('dist/server', { recursive: true, force: true });
   await build({
     entryPoints: ['apps/server/src/cli.ts'],
-    outfile: 'dist/server/cli.js',
+    outdir: 'dist/server',
+    // What only some servers need loads when it is first used.
+    splitting: true,
     bundle: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
     external: Object.keys(dependencies),
   });
+  // Features read their data files from beside their code.
+  const features = 'apps/server/src/features';
+  for (const feature of readdirSync(features))
+    for (const name of readdirSync(join(features, feature), { recursive: true }))
+      if (/\.(txt|md)$/.test(name)) cpSync(join(features, feature, name), join('dist/server', name));
 });
 
 await whenChanged([...COMMON_INPUTS, ...APP_INPUTS], 'dist/web.stamp', () => {
@@ -40,6 +50,7 @@ await whenChanged([...COMMON_INPUTS, ...APP_INPUTS], 'dist/web.stamp', () => {
   run('npx expo export --platform web', 'apps/mobile');
   rmSync('dist/web', { recursive: true, force: true });
   renameSync('apps/mobile/dist', 'dist/web');
+  completeServiceWorker('dist/web');
   mkdirSync('dist/web/maplibre', { recursive: true });
   for (const name of MAP_FILES)
     copyFileSync(`node_modules/maplibre-gl/dist/${name}`, `dist/web/maplibre/${name}`);

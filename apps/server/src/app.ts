@@ -1,36 +1,23 @@
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
-import { accountRoutes, authenticate, forgetExpiredTokens } from './features/accounts';
-import { campaignRoutes, expireCampaigns } from './features/campaigns';
-import { chatRoutes } from './features/chat';
-import { giftRoutes } from './features/gifts';
-import { photoRoutes, removeUnusedPhotos } from './features/photos';
-import { serverRoutes } from './features/server';
+import { chores, jobs, routes } from './features';
+import { authenticate } from './features/accounts';
 import { type Clock, systemClock } from './infra/clock';
 import { openDatabase } from './infra/database';
 import { createApp } from './infra/http/create-app';
-import { forgetOldKeys } from './infra/http/idempotency';
 import { createLog } from './infra/log';
-import { diskPhotoStore } from './infra/photo-store';
-import { forgetOldUses } from './infra/rate-limits';
+import { createMailer } from './infra/mailer';
+import { createWorker, type Worker } from './infra/outbox';
+import { openPhotoStore } from './infra/photo-store';
 import type { Services } from './infra/services';
 import type { Settings } from './infra/settings';
-
-const routes = [
-  ...accountRoutes,
-  ...photoRoutes,
-  ...giftRoutes,
-  ...campaignRoutes,
-  ...chatRoutes,
-  ...serverRoutes,
-];
-const chores = [expireCampaigns, forgetExpiredTokens, forgetOldKeys, forgetOldUses, removeUnusedPhotos];
+import { openSignals } from './infra/signals';
 
 export interface Server {
   app: FastifyInstance;
   services: Services;
+  worker: Worker;
   runChores(): Promise<void>;
   close(): Promise<void>;
 }
@@ -45,28 +32,37 @@ export async function createServer(
   { clock = systemClock, logStream }: Surroundings = {},
 ): Promise<Server> {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-  const log = createLog(logStream);
+  const { sentryDsn } = settings;
+  const log = createLog(
+    logStream,
+    sentryDsn ? (await import('./infra/error-reports')).reportToSentry(sentryDsn) : undefined,
+  );
   const db = await openDatabase(settings, log);
   const services: Services = {
     settings,
     clock,
     log,
     db,
-    photoStore: diskPhotoStore(join(settings.dataDir, 'photos')),
+    photoStore: openPhotoStore(settings),
+    mailer: createMailer(settings, log),
+    signals: await openSignals(settings.databaseUrl, log),
   };
-
+  const worker = createWorker(services, jobs);
   const app = await createApp(services, (token) => authenticate(services, token));
   for (const addRoute of routes) addRoute(app, services);
 
   return {
     app,
     services,
+    worker,
     async runChores() {
       for (const chore of chores)
         await chore(services).catch((err: unknown) => log.error({ err, chore: chore.name }, 'chore failed'));
     },
     async close() {
       await app.close();
+      await worker.stop();
+      await services.signals.close();
       await db.destroy();
     },
   };

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { readSettings } from './infra/settings';
 import { serve } from './serve';
+import { addUserCommands } from './user-commands';
 
 if (existsSync('.env')) process.loadEnvFile();
 
@@ -14,5 +15,7 @@ program
   .command('serve')
   .description('serve the API and the web app on one port')
   .action(() => serve(readSettings(process.env)));
+
+addUserCommands(program);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -31,6 +31,7 @@ export async function serve(settings: Settings): Promise<void> {
     await server.close();
     throw new Error(`HOST, PORT: can't listen there: ${error.message}`);
   });
+  server.worker.start();
   const chores = new Cron('*/10 * * * *', { protect: true }, server.runChores);
   console.log(greeting(settings, server.app.server.address() as AddressInfo));
 

@@ -107,4 +107,24 @@ export const useErrorTexts = defineTexts('errors', {
     it: 'Ormai ne servono meno.',
     de: 'Inzwischen werden weniger gebraucht.',
   },
+  SUSPENDED: {
+    en: 'This account is suspended.',
+    it: 'Questo account è sospeso.',
+    de: 'Dieses Konto ist gesperrt.',
+  },
+  UNAVAILABLE: {
+    en: 'The server is busy. Try again in a moment.',
+    it: 'Il server è occupato. Riprova tra poco.',
+    de: 'Der Server ist ausgelastet. Versuch es gleich noch mal.',
+  },
+  too_common: {
+    en: 'This password is too easy to guess. Try a few words in a row.',
+    it: 'Questa password è troppo facile da indovinare. Prova con più parole di fila.',
+    de: 'Dieses Passwort ist zu leicht zu erraten. Nimm ein paar Wörter hintereinander.',
+  },
+  wrong_password: {
+    en: 'This is not your password',
+    it: 'Questa non è la tua password',
+    de: 'Das ist nicht dein Passwort',
+  },
 });

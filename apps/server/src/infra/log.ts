@@ -1,15 +1,44 @@
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { type DestinationStream, type Logger, levels, pino } from 'pino';
+
+interface ErrorOutline {
+  type: string;
+  code: string | undefined;
+  frames: string[] | undefined;
+}
+
+export type ErrorListener = (fault: {
+  what: string;
+  error?: ErrorOutline;
+  route?: string;
+  userId?: string;
+}) => void;
 
 /** A database error's message can quote what a user sent, so only its kind and its stack frames are kept. */
-function describeError(error: Error & { code?: string }): object {
+function outline(error: Error & { code?: string }): ErrorOutline {
   const frames = error.stack
-    ?.split(error.message)
+    ?.split(error.message || '\0')
     .at(-1)
     ?.split('\n')
     .filter((line) => line.startsWith('    at '));
   return { type: error.name, code: error.code, frames };
 }
 
-export function createLog(stream?: DestinationStream): Logger {
-  return pino({ base: null, serializers: { err: describeError } }, stream);
+/** `onError` hears of every line at the level of an error or above. */
+export function createLog(stream?: DestinationStream, onError?: ErrorListener): Logger {
+  return pino(
+    {
+      base: null,
+      serializers: { err: outline },
+      hooks: {
+        logMethod(line, write, level) {
+          if (onError && level >= (levels.values.error ?? 0)) {
+            const { err, route, userId } = line[0] as { err?: Error; route?: string; userId?: string };
+            onError({ what: String(line.at(-1)), error: err && outline(err), route, userId });
+          }
+          write.apply(this, line);
+        },
+      },
+    },
+    stream,
+  );
 }

@@ -1,5 +1,6 @@
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { Settings } from './settings';
 
 export interface PhotoStore {
   /** Resolves once the file would survive a power cut. */
@@ -15,7 +16,7 @@ async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
-export function diskPhotoStore(root: string): PhotoStore {
+function diskPhotoStore(root: string): PhotoStore {
   return {
     async put(name, content) {
       const path = join(root, name);
@@ -27,4 +28,8 @@ export function diskPhotoStore(root: string): PhotoStore {
     get: (name) => readFile(join(root, name)),
     remove: (name) => rm(join(root, name), { force: true }),
   };
+}
+
+export function openPhotoStore({ dataDir }: Settings): PhotoStore {
+  return diskPhotoStore(join(dataDir, 'photos'));
 }

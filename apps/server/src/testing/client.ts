@@ -27,6 +27,8 @@ export function clientFor(url: string, token?: string) {
     get: (path: string) => send('GET', path),
     post: (path: string, content?: unknown, headers = {}) => send('POST', path, content, headers),
     patch: (path: string, content: unknown) => send('PATCH', path, content),
+    put: (path: string, content?: unknown) => send('PUT', path, content),
+    delete: (path: string) => send('DELETE', path),
     upload(file: Buffer, headers = {}) {
       const form = new FormData();
       form.append('file', new Blob([file]), 'photo');

@@ -1,9 +1,20 @@
 import { z } from 'zod';
-import { type Endpoint, nothing } from '../api';
-import { credentials, profileInput, signInInput, signUpInput, user } from './schemas';
+import { type Endpoint, idParams, nothing } from '../api';
+import {
+  credentials,
+  newPasswordInput,
+  passwordChange,
+  profileInput,
+  resetInput,
+  signInInput,
+  signUpInput,
+  user,
+} from './schemas';
 
 /** A browser asks for a cookie, which no script can read. */
 const delivery = { refreshIn: z.enum(['body', 'cookie']).default('body') };
+
+const secret = z.string().max(200);
 
 export const accountApi = {
   signUp: {
@@ -27,21 +38,60 @@ export const accountApi = {
     path: '/auth/refresh',
     summary: 'Trade a refresh token for new tokens',
     access: 'public',
-    body: z.object({ refreshToken: z.string().max(200).optional(), ...delivery }),
+    // With `userId`, a refusal says whether that account was deleted.
+    body: z.object({ refreshToken: secret.optional(), userId: idParams.shape.id.optional(), ...delivery }),
     output: credentials,
   },
   signOut: {
     method: 'POST',
     path: '/auth/logout',
     summary: 'End this sign-in',
-    access: 'signedIn',
+    access: 'anyAccount',
+    output: nothing,
+  },
+  signOutEverywhere: {
+    method: 'POST',
+    path: '/auth/logout/all',
+    summary: 'End every sign-in of this account',
+    access: 'anyAccount',
+    output: nothing,
+  },
+  requestReset: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Mail a link for a new password, if the address has an account',
+    access: 'public',
+    body: resetInput,
+    output: nothing,
+  },
+  confirmReset: {
+    method: 'POST',
+    path: '/auth/reset/confirm',
+    summary: "Set a new password with a link's token, and end every sign-in",
+    access: 'public',
+    body: newPasswordInput.extend({ token: secret }),
+    output: nothing,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/me/password',
+    summary: 'Change the password, and end the other sign-ins',
+    access: 'anyAccount',
+    body: passwordChange,
+    output: nothing,
+  },
+  deleteMe: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the account and erase its data',
+    access: 'anyAccount',
     output: nothing,
   },
   me: {
     method: 'GET',
     path: '/me',
     summary: 'Read the signed-in user',
-    access: 'signedIn',
+    access: 'anyAccount',
     output: user,
   },
   updateMe: {

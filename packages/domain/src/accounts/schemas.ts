@@ -5,36 +5,47 @@ import { line, withinLimits } from '../text';
 export const languages = ['it', 'en', 'de'] as const;
 export type Language = (typeof languages)[number];
 
+export const roles = ['member', 'moderator'] as const;
+export type Role = (typeof roles)[number];
+
 export const accountLimits = {
   email: { min: 1, max: 254 },
   password: { min: 8, max: 128 },
   displayName: { min: 2, max: 40 },
 } as const;
 
-const email = line(accountLimits.email).toLowerCase().regex(z.regexes.unicodeEmail, 'invalid_email');
+export const emailAddress = line(accountLimits.email)
+  .toLowerCase()
+  .regex(z.regexes.unicodeEmail, 'invalid_email');
 
 // Keyboards differ in how they compose an accent, so it is normalised. Spaces count.
 const password = z.string().normalize('NFC');
 
-export const signInInput = z.object({
-  email,
-  password: password.superRefine(withinLimits({ ...accountLimits.password, min: 1 })),
-});
+const givenPassword = password.superRefine(withinLimits({ ...accountLimits.password, min: 1 }));
+const newPassword = password.superRefine(withinLimits(accountLimits.password));
+
+export const signInInput = z.object({ email: emailAddress, password: givenPassword });
+export const resetInput = z.object({ email: emailAddress });
+export const newPasswordInput = z.object({ password: newPassword });
+export const passwordChange = z.object({ currentPassword: givenPassword, password: newPassword });
 
 export const profileInput = z.object({
   displayName: line(accountLimits.displayName),
   language: z.enum(languages),
 });
 
-export const signUpInput = z.object({
-  email,
-  password: password.superRefine(withinLimits(accountLimits.password)),
-  ...profileInput.shape,
-});
+export const signUpInput = z.object({ email: emailAddress, password: newPassword, ...profileInput.shape });
 
+/** A deleted user's name is empty. */
 export const person = z.object({ id: z.string(), displayName: z.string() });
 
-export const user = person.extend({ email: z.string(), language: z.enum(languages), createdAt: timestamp });
+export const user = person.extend({
+  email: z.string(),
+  language: z.enum(languages),
+  role: z.enum(roles),
+  suspended: z.boolean(),
+  createdAt: timestamp,
+});
 
 export const credentials = z.object({
   token: z.string(),
@@ -47,5 +58,7 @@ export const credentials = z.object({
 export type SignInInput = z.output<typeof signInInput>;
 export type SignUpInput = z.output<typeof signUpInput>;
 export type ProfileInput = z.output<typeof profileInput>;
+export type PasswordChange = z.output<typeof passwordChange>;
+export type Person = z.output<typeof person>;
 export type User = z.output<typeof user>;
 export type Credentials = z.output<typeof credentials>;

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 /** One route of the API. The server implements it, the app calls it and OpenAPI describes it. */
 export interface Endpoint {
-  method: 'GET' | 'POST' | 'PATCH';
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** With `:name` for each of `params`. */
   path: string;
   summary: string;
-  access: 'public' | 'signedIn';
+  /** `anyAccount` is open to a suspended user too. */
+  access: 'public' | 'anyAccount' | 'signedIn' | 'moderator';
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -8,6 +8,7 @@ export const errors = {
   FORBIDDEN: [403, 'This is not yours to do.'],
   OWN_GIFT: [403, 'You cannot reserve your own gift.'],
   OWN_CAMPAIGN: [403, 'You cannot donate to your own campaign.'],
+  SUSPENDED: [403, 'This account is suspended.'],
   NOT_FOUND: [404, 'Not found.'],
   EMAIL_IN_USE: [409, 'This e-mail address already has an account.'],
   ALREADY_RESERVED: [409, 'Already reserved.'],
@@ -19,6 +20,7 @@ export const errors = {
   TOO_LARGE: [413, 'The request is too large.'],
   RATE_LIMITED: [429, 'Too many attempts; see Retry-After.'],
   INTERNAL: [500, 'Something went wrong on the server.'],
+  UNAVAILABLE: [503, 'The server cannot do this right now; try again.'],
 } as const;
 
 export type ErrorCode = keyof typeof errors;
@@ -34,6 +36,8 @@ export const fieldCodes = [
   'invalid_email',
   'invalid_characters',
   'unknown_photo',
+  'too_common',
+  'wrong_password',
 ] as const;
 
 export type FieldCode = (typeof fieldCodes)[number];
@@ -44,6 +48,8 @@ export interface ErrorData {
   /** For ONLY_N_NEEDED: how many are. */
   open?: number;
   retryAfterSeconds?: number;
+  /** For UNAUTHORIZED from a refresh: the sign-in ended because the account was deleted. */
+  accountDeleted?: true;
 }
 
 export interface ErrorBody {

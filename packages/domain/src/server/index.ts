@@ -14,6 +14,12 @@ export const serverApi = {
     path: '/server',
     summary: 'Read the settings that an app needs',
     access: 'public',
-    output: z.object({ mapStyleUrl: z.string() }),
+    output: z.object({
+      mapStyleUrl: z.string(),
+      /** Whether the server can send e-mail. */
+      hasMail: z.boolean(),
+      operatorContact: z.string().nullable(),
+      sentryDsn: z.string().nullable(),
+    }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,17 +1,27 @@
 import type { ProfileInput, SignInInput, SignUpInput } from '@free-goods/domain/accounts';
 import { Refusal } from '@free-goods/domain/api';
-import { MINUTE } from '../../infra/clock';
-import { newId } from '../../infra/ids';
-import { forgive, type RateLimit, spend } from '../../infra/rate-limits';
+import { type Db, lockUser, type Tables } from '../../infra/database';
+import { digest, newId } from '../../infra/ids';
+import { forgive, spend } from '../../infra/rate-limits';
 import { type Services, type Write, write } from '../../infra/services';
-import { hashPassword, passwordMatches } from './passwords';
+import { limits } from './limits';
+import { hashNewPassword, passwordMatches } from './passwords';
 import { startSignIn, type Tokens } from './sign-ins';
 
-/** Counted for each account and network address together, so that nobody can lock another person out. */
-const wrongPasswords: RateLimit = { name: 'wrong passwords', count: 10, windowMs: 15 * MINUTE };
+/** A suspension bars its address even after the account was deleted. */
+export async function ensureNotBarred(db: Db, email: string): Promise<void> {
+  const bar = await db
+    .selectFrom('decisions')
+    .select('id')
+    .where('barred_email', '=', digest(email))
+    .executeTakeFirst();
+  if (bar) throw new Refusal('SUSPENDED');
+}
 
-export async function signUp(services: Services, input: SignUpInput): Promise<Tokens> {
-  const passwordHash = await hashPassword(input.password);
+export async function signUp(services: Services, input: SignUpInput, network: string): Promise<Tokens> {
+  // Counted even if it fails, since a failure tells that an address has an account.
+  await write(services, (current) => spend(current, limits.signUps, network));
+  const passwordHash = await hashNewPassword(input.password);
   return write(services, async (current) => {
     const created = await current.db
       .insertInto('users')
@@ -21,35 +31,51 @@ export async function signUp(services: Services, input: SignUpInput): Promise<To
         password_hash: passwordHash,
         display_name: input.displayName,
         language: input.language,
+        role: 'member',
+        sanctions: 0,
         created_at: current.now,
       })
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('id')
       .executeTakeFirst();
     if (!created) throw new Refusal('EMAIL_IN_USE');
+    await ensureNotBarred(current.db, input.email);
     return startSignIn(current, created.id);
   });
 }
 
-export async function signIn(
+/** Runs a write for the owner of an address, with their row locked, if the password is theirs. */
+export async function withPassword<Result>(
   services: Services,
   { email, password }: SignInInput,
-  address: string,
-): Promise<Tokens> {
-  const guesser = `${address} ${email}`;
+  network: string,
+  work: (write: Write, user: Tables['users']) => Promise<Result>,
+  refusal = new Refusal('WRONG_CREDENTIALS'),
+): Promise<Result> {
+  const guesser = `${network} ${email}`;
   // An attempt counts as wrong until proven right, or guesses sent all at once would pass the limit.
-  await write(services, (current) => spend(current, wrongPasswords, guesser));
-  const user = await services.db
+  await write(services, async (current) => {
+    await spend(current, limits.signIns, network);
+    await spend(current, limits.wrongPasswords, guesser);
+  });
+  const known = await services.db
     .selectFrom('users')
     .select(['id', 'password_hash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  const matches = await passwordMatches(user?.password_hash, password);
-  if (!user || !matches) throw new Refusal('WRONG_CREDENTIALS');
+  const matches = await passwordMatches(known?.password_hash, password);
+  if (!known || !matches) throw refusal;
   return write(services, async (current) => {
-    await forgive(current.db, wrongPasswords, guesser);
-    return startSignIn(current, user.id);
+    // A reset or a deletion may have come while the hash was checked.
+    const user = await lockUser(current.db, known.id);
+    if (user?.password_hash !== known.password_hash) throw refusal;
+    await forgive(current.db, limits.wrongPasswords, guesser);
+    return work(current, user);
   });
+}
+
+export function signIn(services: Services, input: SignInInput, network: string): Promise<Tokens> {
+  return withPassword(services, input, network, (current, user) => startSignIn(current, user.id));
 }
 
 export async function updateProfile(

@@ -1,2 +1,4 @@
-export { accountRoutes } from './routes';
-export { authenticate, forgetExpiredTokens } from './sign-ins';
+export { forgetExpiredLinks, makeLink } from './links';
+export { accountJobs } from './mails';
+export { accountRoutes, forgetBrowser } from './routes';
+export { authenticate, endSignIns, forgetExpiredTokens } from './sign-ins';

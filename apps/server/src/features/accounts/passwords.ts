@@ -1,14 +1,19 @@
+import { invalidField } from '@free-goods/domain/api';
 import { hash, verify } from '@node-rs/argon2';
+import { dictionary } from '@zxcvbn-ts/language-common';
 import { newSecret } from '../../infra/ids';
 
 // OWASP's minimum for Argon2id, which is the library's default algorithm.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
-export function hashPassword(password: string): Promise<string> {
+const decoyHash = hash(newSecret(), COST);
+
+/** Refuses the commonest passwords, in any letter case, and one character repeated. */
+export async function hashNewPassword(password: string): Promise<string> {
+  if (dictionary['passwords-common'].includes(password.toLowerCase()) || /^(.)\1+$/u.test(password))
+    throw invalidField('password', 'too_common');
   return hash(password, COST);
 }
-
-const decoyHash = hashPassword(newSecret());
 
 /** Takes as long without a hash as with one, so that timing does not tell who has an account. */
 export async function passwordMatches(storedHash: string | undefined, password: string): Promise<boolean> {

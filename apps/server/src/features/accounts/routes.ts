@@ -2,10 +2,12 @@ import { accountApi, type Credentials } from '@free-goods/domain/accounts';
 import { Refusal } from '@free-goods/domain/api';
 import type { FastifyReply } from 'fastify';
 import { SECOND, toIso } from '../../infra/clock';
-import { command, type Route, route } from '../../infra/http/routes';
+import { networkOf } from '../../infra/http/network';
+import { command, type Route, route, showNothing } from '../../infra/http/routes';
 import { type Services, write } from '../../infra/services';
 import { signIn, signUp, updateProfile } from './commands';
-import { endSignIn, REFRESH_LIFETIME, renewSignIn, type Tokens } from './sign-ins';
+import { changePassword, confirmReset, requestReset } from './password-commands';
+import { endSignIns, REFRESH_LIFETIME, renewSignIn, type Tokens } from './sign-ins';
 import { showOwnUser } from './views';
 
 const REFRESH_COOKIE = 'free_goods_refresh';
@@ -31,13 +33,26 @@ async function handOver(
   return answer;
 }
 
+/** Tells a browser to drop its refresh token and the photos that it has cached. */
+export function forgetBrowser(reply: FastifyReply): Record<string, never> {
+  reply.clearCookie(REFRESH_COOKIE, cookieScope).header('clear-site-data', '"cache"');
+  return {};
+}
+
+/** A device keeps an expired sign-in's drafts, but not a deleted account's. */
+async function explainRefusal({ db }: Services, userId: string | undefined, error: unknown): Promise<never> {
+  if (!userId || !(error instanceof Refusal)) throw error;
+  const user = await db.selectFrom('users').select('deleted_at').where('id', '=', userId).executeTakeFirst();
+  throw user?.deleted_at ? new Refusal('UNAUTHORIZED', { accountDeleted: true }) : error;
+}
+
 export const accountRoutes: Route[] = [
-  route(accountApi.signUp, async (services, { body, reply }) =>
-    handOver(services, reply, body.refreshIn, await signUp(services, body)),
+  route(accountApi.signUp, async (services, { body, request, reply }) =>
+    handOver(services, reply, body.refreshIn, await signUp(services, body, networkOf(request))),
   ),
 
   route(accountApi.signIn, async (services, { body, request, reply }) =>
-    handOver(services, reply, body.refreshIn, await signIn(services, body, request.ip)),
+    handOver(services, reply, body.refreshIn, await signIn(services, body, networkOf(request))),
   ),
 
   route(accountApi.refresh, async (services, { body, request, reply }) => {
@@ -46,16 +61,29 @@ export const accountRoutes: Route[] = [
       body.refreshIn === 'cookie'
         ? (body.refreshToken ?? request.cookies[REFRESH_COOKIE])
         : body.refreshToken;
-    if (!refreshToken) throw new Refusal('UNAUTHORIZED');
-    const tokens = await write(services, (current) => renewSignIn(current, refreshToken));
+    const tokens = await write(services, (current) => renewSignIn(current, refreshToken ?? '')).catch(
+      (error: unknown) => explainRefusal(services, body.userId, error),
+    );
     return handOver(services, reply, body.refreshIn, tokens);
   }),
 
-  route(accountApi.signOut, async ({ db }, { signInId, reply }) => {
-    await endSignIn(db, signInId);
-    reply.clearCookie(REFRESH_COOKIE, cookieScope);
-    return {};
+  route(accountApi.signOut, async (services, { userId, signInId, reply }) => {
+    await write(services, (current) => endSignIns(current, userId, { only: signInId }));
+    return forgetBrowser(reply);
   }),
+  route(accountApi.signOutEverywhere, async (services, { userId, reply }) => {
+    await write(services, (current) => endSignIns(current, userId));
+    return forgetBrowser(reply);
+  }),
+  route(accountApi.requestReset, (services, { body, request }) =>
+    requestReset(services, body.email, networkOf(request)).then(showNothing),
+  ),
+  route(accountApi.confirmReset, (services, { body, request }) =>
+    confirmReset(services, body.token, body.password, networkOf(request)).then(showNothing),
+  ),
+  route(accountApi.changePassword, (services, call) =>
+    changePassword(services, call, call.body, networkOf(call.request)).then(showNothing),
+  ),
 
   route(accountApi.me, ({ db }, { userId }) => showOwnUser(db, userId)),
 

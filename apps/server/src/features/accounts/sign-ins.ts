@@ -1,4 +1,5 @@
 import { Refusal } from '@free-goods/domain/api';
+import { sql } from 'kysely';
 import { DAY, HOUR, SECOND } from '../../infra/clock';
 import { type Db, lockRow, type Tables } from '../../infra/database';
 import type { Caller } from '../../infra/http/callers';
@@ -17,23 +18,22 @@ export interface Tokens {
   expiresAt: number;
 }
 
-type KnownToken = Caller & { generation: number; expiresAt: number };
+type SignIn = Pick<Caller, 'userId' | 'signInId'>;
 
-async function findToken(db: Db, kind: Tables['tokens']['kind'], token: string): Promise<KnownToken> {
-  const found = await db
+function knownTokens(db: Db, kind: Tables['tokens']['kind'], token: string) {
+  return db
     .selectFrom('tokens')
     .innerJoin('sign_ins', 'sign_ins.id', 'tokens.sign_in_id')
-    .select(['user_id as userId', 'sign_in_id as signInId', 'generation', 'tokens.expires_at as expiresAt'])
+    .select(['user_id as userId', 'sign_in_id as signInId', 'tokens.expires_at as expiresAt'])
     .where('hash', '=', digest(token))
-    .where('kind', '=', kind)
-    .executeTakeFirst();
-  if (!found) throw new Refusal('UNAUTHORIZED');
-  return found;
+    .where('kind', '=', kind);
 }
+
+const unknownToken = (): Refusal => new Refusal('UNAUTHORIZED');
 
 async function issueTokens(
   { db, now }: Write,
-  { userId, signInId }: Caller,
+  { userId, signInId }: SignIn,
   generation: number,
 ): Promise<Tokens> {
   const tokens = { userId, token: newSecret(), refreshToken: newSecret(), expiresAt: now + ACCESS_LIFETIME };
@@ -60,9 +60,10 @@ export async function startSignIn(write: Write, userId: string): Promise<Tokens>
 /** Using a refresh token retires the ones before it, not itself: its reply may yet be lost. */
 export async function renewSignIn(write: Write, refreshToken: string): Promise<Tokens> {
   const { db, now } = write;
-  await lockRow(db, 'sign_ins', (await findToken(db, 'refresh', refreshToken)).signInId);
+  const known = knownTokens(db, 'refresh', refreshToken).select('generation');
+  await lockRow(db, 'sign_ins', (await known.executeTakeFirstOrThrow(unknownToken)).signInId);
   // Read again under the lock, since a sign-out may have come first.
-  const used = await findToken(db, 'refresh', refreshToken);
+  const used = await known.executeTakeFirstOrThrow(unknownToken);
   if (used.expiresAt <= now) throw new Refusal('UNAUTHORIZED');
   await db
     .updateTable('sign_ins')
@@ -80,14 +81,35 @@ export async function renewSignIn(write: Write, refreshToken: string): Promise<T
   return issueTokens(write, used, used.generation + 1);
 }
 
-export async function endSignIn(db: Db, signInId: string): Promise<void> {
-  await db.deleteFrom('sign_ins').where('id', '=', signInId).execute();
+/** Ends all of a user's sign-ins, or only one, or all but one. */
+export async function endSignIns(
+  { db, signal }: Write,
+  userId: string,
+  { only, except = '' }: { only?: string; except?: string } = {},
+): Promise<void> {
+  const chosen = db.deleteFrom('sign_ins').where('user_id', '=', userId).returning('id');
+  const ended = await (only ? chosen.where('id', '=', only) : chosen.where('id', '<>', except)).execute();
+  for (const { id } of ended) signal(`sign-in ${id}`);
 }
 
 export async function authenticate({ db, clock }: Services, token: string): Promise<Caller> {
-  const { userId, signInId, expiresAt } = await findToken(db, 'access', token);
+  const { userId, signInId, expiresAt, role, sanctions, block } = await knownTokens(db, 'access', token)
+    .innerJoin('users', 'users.id', 'sign_ins.user_id')
+    .select(['role', 'sanctions'])
+    .select(
+      sql<
+        number | null
+      >`(select 1 from blocks where blocks.user_id = users.id or other_id = users.id limit 1)`.as('block'),
+    )
+    .executeTakeFirstOrThrow(unknownToken);
   if (expiresAt <= clock.now()) throw new Refusal('TOKEN_EXPIRED');
-  return { userId, signInId };
+  return {
+    userId,
+    signInId,
+    isModerator: role === 'moderator',
+    isSuspended: sanctions > 0,
+    hasBlocks: block !== null,
+  };
 }
 
 /** An access token is kept while its sign-in could be renewed, so that it is answered as expired, not unknown. */

@@ -5,7 +5,7 @@ import type { Db } from '../../infra/database';
 export async function showOwnUser(db: Db, userId: string): Promise<User> {
   const row = await db
     .selectFrom('users')
-    .select(['id', 'email', 'display_name', 'language', 'created_at'])
+    .select(['id', 'email', 'display_name', 'language', 'role', 'sanctions', 'created_at'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   return {
@@ -13,6 +13,8 @@ export async function showOwnUser(db: Db, userId: string): Promise<User> {
     email: row.email,
     displayName: row.display_name,
     language: row.language,
+    role: row.role,
+    suspended: row.sanctions > 0,
     createdAt: toIso(row.created_at),
   };
 }

@@ -55,7 +55,7 @@ async function update(
     .execute();
 }
 
-async function close(write: Write, campaign: CampaignRow, state: CampaignState): Promise<void> {
+export async function close(write: Write, campaign: CampaignRow, state: CampaignState): Promise<void> {
   await update(write.db, campaign, { state });
   const cancelled = await write.db
     .updateTable('pledges')
@@ -118,6 +118,7 @@ export async function launchCampaign(write: Write, userId: string, input: Campai
       end_at: now + input.durationDays * DAY_MS,
       state: 'active',
       version: 1,
+      sanctions: 0,
     })
     .execute();
   await insertItems(db, id, input.items, 0);

@@ -12,7 +12,8 @@ function namedCampaigns(db: Db) {
     .selectFrom('campaigns')
     .innerJoin('users', 'users.id', 'owner_id')
     .selectAll('campaigns')
-    .select('display_name as owner_name');
+    .select('display_name as owner_name')
+    .where('deleted_at', 'is', null);
 }
 
 export function loadCampaign(db: Db, id: string): Promise<CampaignRow> {

@@ -1,3 +1,4 @@
+import { Refusal } from '@free-goods/domain/api';
 import type { EventKind, Message, Thread } from '@free-goods/domain/chat';
 import { lockRow } from '../../infra/database';
 import { newId } from '../../infra/ids';
@@ -40,7 +41,10 @@ export async function openThread(
   return id;
 }
 
-export async function describeThreads({ db }: Write, { refId, title, photo }: Subject): Promise<void> {
+export async function describeThreads(
+  { db }: Write,
+  { refId, title, photo }: Omit<Subject, 'kind'>,
+): Promise<void> {
   await db.updateTable('threads').set({ title, photo }).where('ref_id', '=', refId).execute();
 }
 
@@ -60,7 +64,16 @@ async function append(
     .executeTakeFirstOrThrow();
   await db
     .insertInto('messages')
-    .values({ thread_id: threadId, seq, id: newId(), kind, sender_id: senderId, text, sent_at: now })
+    .values({
+      thread_id: threadId,
+      seq,
+      id: newId(),
+      kind,
+      sender_id: senderId,
+      text,
+      sent_at: now,
+      sanctions: 0,
+    })
     .execute();
   await db
     .updateTable('thread_members')
@@ -93,7 +106,8 @@ export async function sendMessage(
   threadId: string,
   text: string,
 ): Promise<number> {
-  await loadMembership(write.db, userId, threadId);
+  const { otherDeletedAt } = await loadMembership(write.db, userId, threadId);
+  if (otherDeletedAt !== null) throw new Refusal('FORBIDDEN');
   return append(write, threadId, userId, 'text', text);
 }
 

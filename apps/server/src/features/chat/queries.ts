@@ -12,8 +12,10 @@ function memberships(db: Db, userId: string) {
     .innerJoin('thread_members as theirs', (join) =>
       join.onRef('theirs.thread_id', '=', 'mine.thread_id').onRef('theirs.user_id', '=', 'mine.other_id'),
     )
+    .innerJoin('users', 'users.id', 'mine.other_id')
     .select([
       'mine.user_id as userId',
+      'users.deleted_at as otherDeletedAt',
       'mine.read_seq as readSeq',
       'theirs.read_seq as otherReadSeq',
       'threads.last_seq as lastSeq',
@@ -23,7 +25,6 @@ function memberships(db: Db, userId: string) {
 
 function threadRows(db: Db, userId: string) {
   return memberships(db, userId)
-    .innerJoin('users', 'users.id', 'mine.other_id')
     .innerJoin('messages', (join) =>
       join.onRef('messages.thread_id', '=', 'threads.id').onRef('seq', '=', 'threads.last_seq'),
     )

@@ -7,6 +7,7 @@ export interface Reading {
   userId: string;
   readSeq: number;
   otherReadSeq: number;
+  otherDeletedAt: number | null;
 }
 
 export type ThreadRow = Tables['messages'] &
@@ -39,8 +40,8 @@ export function threadView(row: ThreadRow): Thread {
     kind: row.threadKind,
     refId: row.refId,
     memberIds: [row.userId, row.otherId].sort(),
-    // No account can be deleted in this release.
-    other: { id: row.otherId, displayName: row.otherName, deleted: false },
+
+    other: { id: row.otherId, displayName: row.otherName, deleted: row.otherDeletedAt !== null },
     subject: { title: row.title, photo: row.photo },
     lastMessage,
     lastMessageAt: lastMessage.sentAt,

@@ -35,7 +35,7 @@ export function placeOf(exact: Point): Pick<Tables['gift_cells'], 'band' | 'east
 }
 
 export function cellsOf(gift: Tables['gifts']): Tables['gift_cells'][] {
-  if (gift.state !== 'available') return [];
+  if (gift.state !== 'available' || gift.sanctions > 0) return [];
   const place = placeOf(gift);
   // `terms` is empty or begins with a space, so the first term is the empty one of EVERY_GIFT.
   return gift.terms.split(' ').map((term) => ({ key: keyOf(term), gift_id: gift.id, term, ...place }));

@@ -31,7 +31,7 @@ const eventOfStep = {
 
 export type Step = keyof typeof eventOfStep;
 
-async function lockGift(db: Db, id: string): Promise<GiftRow> {
+export async function lockGift(db: Db, id: string): Promise<GiftRow> {
   await lockRow(db, 'gifts', id);
   return loadGift(db, id);
 }
@@ -41,7 +41,8 @@ function ensureAllowed(action: GiftAction, gift: GiftRow, userId: string, versio
   if (objection) throw new Refusal(objection);
 }
 
-function subjectOf(gift: GiftRow): Subject {
+export function subjectOf(gift: GiftRow): Subject {
+  if (gift.sanctions > 0) return { kind: 'gift', refId: gift.id, title: '', photo: null };
   return { kind: 'gift', refId: gift.id, title: gift.description, photo: contentOf(gift).photos[0] ?? null };
 }
 
@@ -89,6 +90,18 @@ export async function reserveGift(write: Write, userId: string, id: string): Pro
   return id;
 }
 
+/** For a gift that the caller has locked, and a step that its state allows. */
+export async function applyStep(write: Write, gift: GiftRow, step: Step, actorId: string): Promise<void> {
+  const effects = {
+    cancel: unreserved,
+    withdraw: unreserved,
+    collect: { collected_at: write.now },
+    give: {},
+  };
+  await updateGift(write.db, gift, { state: stateAfter(step, factsOf(gift)), ...effects[step] }, write.now);
+  if (gift.thread_id) await addEvent(write, gift.thread_id, actorId, eventOfStep[step]);
+}
+
 export async function takeStep(
   write: Write,
   userId: string,
@@ -98,13 +111,6 @@ export async function takeStep(
 ): Promise<string> {
   const gift = await lockGift(write.db, id);
   ensureAllowed(step, gift, userId, version);
-  const effects = {
-    cancel: unreserved,
-    withdraw: unreserved,
-    collect: { collected_at: write.now },
-    give: {},
-  };
-  await updateGift(write.db, gift, { state: stateAfter(step, factsOf(gift)), ...effects[step] }, write.now);
-  if (gift.thread_id) await addEvent(write, gift.thread_id, userId, eventOfStep[step]);
+  await applyStep(write, gift, step, userId);
   return id;
 }

@@ -76,6 +76,7 @@ export async function insertGifts(db: Db, gifts: NewGift[]): Promise<void> {
       state: 'available',
       ...unreserved,
       version: 1,
+      sanctions: 0,
       created_at: gift.createdAt,
       updated_at: gift.createdAt,
     }),

@@ -1,3 +1,4 @@
+export { erasePhotosOf, photoJobs, removeFiles, removeUnusedPhotos } from './erasing';
 export { photoRoutes } from './routes';
-export { removeUnusedPhotos } from './storage';
-export { attachPhotos } from './uses';
+export { fileName, readPhoto } from './storage';
+export { attachPhotos, sanctionPhotos } from './uses';

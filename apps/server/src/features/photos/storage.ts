@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@free-goods/domain/api';
 import type { PhotoSize } from '@free-goods/domain/photos';
-import { DAY } from '../../infra/clock';
-import type { Chore, Services } from '../../infra/services';
+
+import type { Services } from '../../infra/services';
 import { renderPhoto } from './images';
 
-const UNUSED_LIFETIME = 7 * DAY;
 const sizes: PhotoSize[] = ['full', 'thumb'];
 
-function fileName(key: string, size: PhotoSize): string {
+export function fileName(key: string, size: PhotoSize): string {
   return size === 'full' ? key : key.replace(/\.jpg$/, '.thumb.jpg');
 }
 
@@ -20,30 +19,21 @@ export async function storePhoto(
 ): Promise<string> {
   const rendered = await renderPhoto(upload);
   const key = `gifts/${userId}/${randomUUID()}.jpg`;
-  await db.insertInto('photos').values({ key, user_id: userId, unused_since: clock.now() }).execute();
+  await db
+    .insertInto('photos')
+    .values({ key, user_id: userId, unused_since: clock.now(), sanctions: 0 })
+    .execute();
   await Promise.all(sizes.map((size) => photoStore.put(fileName(key, size), rendered[size])));
   return key;
 }
 
 export async function readPhoto({ db, photoStore }: Services, key: string, size: PhotoSize): Promise<Buffer> {
-  const known = await db.selectFrom('photos').select('key').where('key', '=', key).executeTakeFirst();
+  const known = await db
+    .selectFrom('photos')
+    .select('key')
+    .where('key', '=', key)
+    .where('sanctions', '=', 0)
+    .executeTakeFirst();
   if (!known) throw new Refusal('NOT_FOUND');
   return photoStore.get(fileName(key, size));
 }
-
-/** The row goes first, so that no gift can take up a photo whose files are going. */
-export const removeUnusedPhotos: Chore = async ({ db, clock, photoStore }) => {
-  const cutoff = clock.now() - UNUSED_LIFETIME;
-  for (const { key } of await db
-    .selectFrom('photos')
-    .select('key')
-    .where('unused_since', '<=', cutoff)
-    .execute()) {
-    const { numDeletedRows } = await db
-      .deleteFrom('photos')
-      .where('key', '=', key)
-      .where('unused_since', '<=', cutoff)
-      .executeTakeFirstOrThrow();
-    if (numDeletedRows > 0) await Promise.all(sizes.map((size) => photoStore.remove(fileName(key, size))));
-  }
-};

@@ -15,6 +15,7 @@ export async function attachPhotos(
     .set({ unused_since: null })
     .where(isAnyOf(db, 'key', keys))
     .where('user_id', '=', userId)
+    .where('sanctions', '=', 0)
     .returning('key')
     .execute();
   const ownKeys = new Set(own.map(({ key }) => key));
@@ -43,5 +44,14 @@ export async function attachPhotos(
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('photo_uses').select('used_by').whereRef('photo_key', '=', 'photos.key'))),
     )
+    .execute();
+}
+
+/** Stops an item's photos from being served and attached, or with -1 takes that back. */
+export async function sanctionPhotos({ db }: Write, usedBy: string, change: 1 | -1): Promise<void> {
+  await db
+    .updateTable('photos')
+    .set((eb) => ({ sanctions: eb('sanctions', '+', change) }))
+    .where('key', 'in', db.selectFrom('photo_uses').select('photo_key').where('used_by', '=', usedBy))
     .execute();
 }

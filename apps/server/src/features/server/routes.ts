@@ -8,7 +8,12 @@ export const serverRoutes: Route[] = [
     await sql`select 1`.execute(db);
     return { status: 'ok' as const };
   }),
-  route(serverApi.info, async ({ settings }) => ({ mapStyleUrl: settings.mapStyleUrl })),
+  route(serverApi.info, async ({ settings }) => ({
+    mapStyleUrl: settings.mapStyleUrl,
+    hasMail: settings.mail !== undefined,
+    operatorContact: settings.operatorContact ?? null,
+    sentryDsn: settings.sentryDsn ?? null,
+  })),
   (app) => app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger()),
   webApp,
 ];

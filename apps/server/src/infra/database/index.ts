@@ -7,7 +7,7 @@ import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 
-export { isAnyOf, lockName, lockRow } from './portable';
+export { dropErasedPages, isAnyOf, lockName, lockRow, lockUser } from './portable';
 export type { Db, LocationColumns, Tables } from './tables';
 
 /** Opens the database and brings it up to date. One from a newer release is refused. */

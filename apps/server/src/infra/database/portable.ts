@@ -8,7 +8,7 @@ import {
   type SqlBool,
   sql,
 } from 'kysely';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
 
 function isPostgres<Schema>(db: Kysely<Schema>): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
@@ -20,13 +20,19 @@ function isPostgres<Schema>(db: Kysely<Schema>): boolean {
  */
 export async function lockRow(
   db: Db,
-  table: 'users' | 'sign_ins' | 'gifts' | 'campaigns' | 'threads',
+  table: 'sign_ins' | 'gifts' | 'campaigns' | 'threads',
   id: string,
 ): Promise<void> {
   if (isPostgres(db)) await db.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
 }
 
-/** The same for something that has no row. */
+/** Holds a user's row and reads it, unless the account is deleted. */
+export function lockUser(db: Db, id: string): Promise<Tables['users'] | undefined> {
+  const user = db.selectFrom('users').selectAll().where('id', '=', id).where('deleted_at', 'is', null);
+  return (isPostgres(db) ? user.forNoKeyUpdate() : user).executeTakeFirst();
+}
+
+/** Holds something that has no row. */
 export async function lockName(db: Db, name: string): Promise<void> {
   if (isPostgres(db)) await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db);
 }
@@ -49,4 +55,11 @@ export function clustered<Schema, Table extends string, Column extends string>(
   table: CreateTableBuilder<Table, Column>,
 ): CreateTableBuilder<Table, Column> {
   return isPostgres(db) ? table : table.modifyEnd(sql`without rowid`);
+}
+
+/** SQLite's log keeps earlier versions of its pages, with whatever was erased from them. */
+export async function dropErasedPages(db: Db): Promise<void> {
+  if (isPostgres(db)) return;
+  const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
+  if (rows[0]?.busy) throw new Error('Another process is reading the log.');
 }

@@ -1,8 +1,9 @@
-import type { Language } from '@free-goods/domain/accounts';
+import type { Language, Role } from '@free-goods/domain/accounts';
 import type { CampaignState, PledgeState } from '@free-goods/domain/campaigns';
 import type { Message, Thread } from '@free-goods/domain/chat';
 import type { Vector } from '@free-goods/domain/geo';
 import type { Condition, GiftState } from '@free-goods/domain/gifts';
+import type { DecisionAction, ReportKind, ReportReason } from '@free-goods/domain/safety';
 import type { Kysely } from 'kysely';
 
 export interface LocationColumns {
@@ -13,14 +14,22 @@ export interface LocationColumns {
   house_number: string | null;
 }
 
+/** How many standing decisions of moderators hide a thing, or suspend a user. */
+interface Sanctioned {
+  sanctions: number;
+}
+
 /** Times are milliseconds since the epoch, from the server's clock. */
 export interface Tables {
-  users: {
+  /** A deleted user keeps a blank row, to which their messages still refer. */
+  users: Sanctioned & {
     id: string;
     email: string;
     password_hash: string;
     display_name: string;
     language: Language;
+    role: Role;
+    deleted_at: number | null;
     created_at: number;
   };
   sign_ins: { id: string; user_id: string; expires_at: number };
@@ -31,6 +40,15 @@ export interface Tables {
     generation: number;
     expires_at: number;
   };
+  mail_links: { hash: string; user_id: string; purpose: 'reset' | 'confirm'; expires_at: number };
+  jobs: {
+    id: string;
+    kind: string;
+    user_id: string | null;
+    payload: string;
+    run_at: number;
+    attempts: number;
+  };
   rate_uses: { key: string; expires_at: number };
   idempotency_keys: {
     user_id: string;
@@ -39,26 +57,27 @@ export interface Tables {
     result_id: string;
     expires_at: number;
   };
-  photos: { key: string; user_id: string; unused_since: number | null };
+  photos: Sanctioned & { key: string; user_id: string; unused_since: number | null };
   photo_uses: { photo_key: string; used_by: string };
-  gifts: LocationColumns & {
-    id: string;
-    owner_id: string;
-    /** A JSON list of photo keys, in order. */
-    photos: string;
-    description: string;
-    /** The description's search terms, each after a space. */
-    terms: string;
-    condition: Condition;
-    state: GiftState;
-    reserved_by: string | null;
-    reserved_at: number | null;
-    collected_at: number | null;
-    thread_id: string | null;
-    version: number;
-    created_at: number;
-    updated_at: number;
-  };
+  gifts: LocationColumns &
+    Sanctioned & {
+      id: string;
+      owner_id: string;
+      /** A JSON list of photo keys, in order. */
+      photos: string;
+      description: string;
+      /** The description's search terms, each after a space. */
+      terms: string;
+      condition: Condition;
+      state: GiftState;
+      reserved_by: string | null;
+      reserved_at: number | null;
+      collected_at: number | null;
+      thread_id: string | null;
+      version: number;
+      created_at: number;
+      updated_at: number;
+    };
   gift_cells: {
     key: string;
     band: number;
@@ -70,6 +89,7 @@ export interface Tables {
     z: number;
   };
   campaigns: LocationColumns &
+    Sanctioned &
     Vector & {
       id: string;
       owner_id: string;
@@ -115,7 +135,7 @@ export interface Tables {
     unread_count: number;
     last_message_at: number;
   };
-  messages: {
+  messages: Sanctioned & {
     thread_id: string;
     seq: number;
     id: string;
@@ -123,6 +143,40 @@ export interface Tables {
     sender_id: string;
     text: string;
     sent_at: number;
+  };
+  blocks: { user_id: string; other_id: string; created_at: number };
+  reports: {
+    id: string;
+    kind: ReportKind;
+    ref_id: string;
+    author_id: string;
+    reporter_id: string | null;
+    contact: string | null;
+    reason: ReportReason;
+    note: string;
+    excerpt: string;
+    /** A JSON list of thumbnails, in Base64. */
+    photos: string;
+    state: 'open' | 'decided';
+    created_at: number;
+  };
+  decisions: {
+    id: string;
+    report_id: string;
+    moderator_id: string;
+    action: DecisionAction;
+    kind: ReportKind;
+    ref_id: string;
+    user_id: string;
+    reporter_id: string | null;
+    reason: string;
+    created_at: number;
+    /** A hash of the suspended user's address, for as long as the suspension lasts. */
+    barred_email: string | null;
+    ends_at: number | null;
+    lifted_at: number | null;
+    lifted_by: string | null;
+    lift_reason: string | null;
   };
 }
 

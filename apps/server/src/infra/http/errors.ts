@@ -17,7 +17,10 @@ export function answerError(
 ): void {
   const { code, message, data } = asRefusal(error);
   if (code === 'INTERNAL')
-    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+    request.log.error(
+      { err: error, route: request.routeOptions.url, userId: request.caller?.userId },
+      'request failed',
+    );
   if (data?.retryAfterSeconds) reply.header('retry-after', data.retryAfterSeconds);
   const body: ErrorBody = { code, message, ...(data && { data }) };
   reply.status(errors[code][0]).header('cache-control', 'no-store').send(body);

@@ -1,7 +1,7 @@
 import { invalidField, Refusal } from '@free-goods/domain/api';
 import type { FastifyRequest } from 'fastify';
 import { DAY } from '../clock';
-import { lockRow } from '../database';
+import { lockUser } from '../database';
 import { digest } from '../ids';
 import { type Chore, type Services, type Write, write } from '../services';
 
@@ -18,13 +18,16 @@ export function writeOnce(
   work: (write: Write) => Promise<string>,
 ): Promise<string> {
   if (!request.caller) throw new Refusal('UNAUTHORIZED');
-  const { userId } = request.caller;
+  const { userId, isSuspended } = request.caller;
   const key = String(request.headers['idempotency-key'] ?? '');
   if (key.length > MAX_KEY_LENGTH) throw invalidField('Idempotency-Key', 'too_long');
 
   return write(services, async (current) => {
     const { db, now } = current;
-    await lockRow(db, 'users', userId);
+    // A deletion or a suspension may have come first while this request waited.
+    const user = await lockUser(db, userId);
+    if (!user) throw new Refusal('UNAUTHORIZED');
+    if (user.sanctions > 0 && !isSuspended) throw new Refusal('SUSPENDED');
     if (!key) return work(current);
 
     const requestHash = digest(`${request.method} ${request.url} ${content}`);

@@ -1,19 +1,20 @@
 import type { Endpoint, Output, ValidInput } from '@free-goods/domain/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import { type RateLimit, spend } from '../rate-limits';
 import type { Services, Write } from '../services';
-import { type Caller, identifyCaller } from './callers';
+import { admit, type Caller } from './callers';
 import { writeOnce } from './idempotency';
 
 /** A validated request. Only a signed-in route has a caller. */
 export type Call<E extends Endpoint> = ValidInput<E> &
-  (E['access'] extends 'signedIn' ? Caller : unknown) & { request: FastifyRequest; reply: FastifyReply };
+  (E['access'] extends 'public' ? unknown : Caller) & { request: FastifyRequest; reply: FastifyReply };
 
 export type Route = (app: FastifyInstance, services: Services) => void;
 
 function schemaOf({ summary, access, params, query, body, output }: Endpoint): FastifySchema {
   return {
     summary,
-    security: access === 'signedIn' ? [{ bearer: [] }] : [],
+    security: access === 'public' ? [] : [{ bearer: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
@@ -30,7 +31,7 @@ export function route<E extends Endpoint>(
       method: endpoint.method,
       url: endpoint.path,
       schema: schemaOf(endpoint),
-      onRequest: endpoint.access === 'signedIn' ? [identifyCaller] : [],
+      onRequest: endpoint.access === 'public' ? [] : [admit(endpoint.access)],
       preValidation: async (request) => {
         request.body ??= {};
       },
@@ -44,6 +45,8 @@ export function route<E extends Endpoint>(
 }
 
 interface Command<E extends Endpoint> {
+  /** Counted for each account. */
+  limit?: RateLimit;
   /** Makes the change, with the caller's row locked, and returns the id of its result. */
   run(write: Write, call: Call<E>): Promise<string>;
   /** Shows that result as the caller may see it now. A repeated request gets only this. */
@@ -51,13 +54,19 @@ interface Command<E extends Endpoint> {
 }
 
 /** A signed-in write: one transaction, which acts once for each `Idempotency-Key`. */
-export function command<E extends Endpoint & { access: 'signedIn' }>(
+export function command<E extends Endpoint & { access: Exclude<Endpoint['access'], 'public'> }>(
   endpoint: E,
-  { run, present }: Command<E>,
+  { limit, run, present }: Command<E>,
 ): Route {
   return route(endpoint, async (services, call) => {
     const content = JSON.stringify(call.request.body);
-    const resultId = await writeOnce(services, call.request, content, (write) => run(write, call));
+    const resultId = await writeOnce(services, call.request, content, async (write) => {
+      if (limit) await spend(write, limit, (call as unknown as Caller).userId);
+      return run(write, call);
+    });
     return present(services, call, resultId);
   });
 }
+
+/** The `present` of a command that has no result to show. */
+export const showNothing = async (): Promise<Record<string, never>> => ({});

@@ -6,6 +6,8 @@ const localUser: User = {
   email: 'local@example.org',
   displayName: 'Local user',
   language: 'en',
+  role: 'member',
+  suspended: false,
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 

@@ -5,6 +5,8 @@ import { createPhotos } from './0003-photos';
 import { createChat } from './0004-chat';
 import { createGifts } from './0005-gifts';
 import { createCampaigns } from './0006-campaigns';
+import { addAccountCare } from './0007-account-care';
+import { addSafety } from './0008-safety';
 
 /** A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +16,6 @@ export const migrations: Record<string, Migration> = {
   '0004-chat': { up: createChat },
   '0005-gifts': { up: createGifts },
   '0006-campaigns': { up: createCampaigns },
+  '0007-account-care': { up: addAccountCare },
+  '0008-safety': { up: addSafety },
 };

@@ -1,0 +1,2 @@
+export { dataRightsJobs } from './deletion';
+export { dataRightsRoutes } from './routes';
