@@ -1,10 +1,15 @@
 // What each feature adds to the server.
 import { accountJobs, accountRoutes, forgetExpiredLinks, forgetExpiredTokens } from './features/accounts';
+import { badgesRoute } from './features/badges';
 import { campaignRoutes, expireCampaigns } from './features/campaigns';
-import { chatRoutes } from './features/chat';
-import { dataRightsJobs, dataRightsRoutes } from './features/data-rights';
-import { giftRoutes } from './features/gifts';
+import { chatRoutes, offerReleases, remind } from './features/chat';
+import { dataRightsRoutes, enforceRetention, planRetention, scrubDisk } from './features/data-rights';
+import { askAboutOldGifts, giftRoutes } from './features/gifts';
+import { legalRoute } from './features/legal';
+import { liveRoute } from './features/live';
+import { notificationJobs, notificationRoutes } from './features/notifications';
 import { photoJobs, photoRoutes, removeUnusedPhotos } from './features/photos';
+import { endSuspensions, safetyRoutes } from './features/safety';
 import { serverRoutes } from './features/server';
 import { forgetOldKeys } from './infra/http/idempotency';
 import type { Route } from './infra/http/routes';
@@ -18,14 +23,30 @@ export const routes: Route[] = [
   ...giftRoutes,
   ...campaignRoutes,
   ...chatRoutes,
+  ...notificationRoutes,
+  badgesRoute,
+  liveRoute,
+  ...safetyRoutes,
   ...dataRightsRoutes,
+  legalRoute,
   ...serverRoutes,
 ];
 
-export const jobs: Job[] = [...accountJobs, ...photoJobs, ...dataRightsJobs];
+export const jobs: Job[] = [
+  ...accountJobs,
+  ...photoJobs,
+  ...notificationJobs,
+  remind,
+  scrubDisk,
+  enforceRetention,
+];
 
 export const chores: Chore[] = [
   expireCampaigns,
+  offerReleases,
+  askAboutOldGifts,
+  endSuspensions,
+  planRetention,
   forgetExpiredTokens,
   forgetExpiredLinks,
   forgetOldKeys,

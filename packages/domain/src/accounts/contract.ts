@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { type Endpoint, idParams, nothing } from '../api';
+import { type Endpoint, fileContent, idParams, nothing } from '../api';
 import {
   credentials,
   newPasswordInput,
   passwordChange,
-  profileInput,
+  profileChange,
   resetInput,
   signInInput,
   signUpInput,
@@ -97,9 +97,39 @@ export const accountApi = {
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change the display name or the language',
+    summary: 'Change the display name, the language or the switches for notifications',
     access: 'signedIn',
-    body: profileInput.partial(),
+    body: profileChange,
     output: user,
+  },
+  changeEmail: {
+    method: 'POST',
+    path: '/me/email',
+    summary: 'Change the e-mail address, given the password, and mail a link to confirm it',
+    access: 'signedIn',
+    body: signInInput,
+    output: user,
+  },
+  resendConfirmation: {
+    method: 'POST',
+    path: '/me/email/resend',
+    summary: 'Mail the link to confirm the address again',
+    access: 'signedIn',
+    output: nothing,
+  },
+  confirmEmail: {
+    method: 'POST',
+    path: '/auth/email/confirm',
+    summary: "Confirm an address with a link's token",
+    access: 'public',
+    body: z.object({ token: secret }),
+    output: nothing,
+  },
+  exportMe: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'Download a ZIP file with `data.json` and my photos',
+    access: 'anyAccount',
+    output: fileContent,
   },
 } as const satisfies Record<string, Endpoint>;

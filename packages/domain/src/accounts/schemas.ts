@@ -34,12 +34,22 @@ export const profileInput = z.object({
   language: z.enum(languages),
 });
 
+export const profileChange = profileInput
+  .extend({ notifyByPush: z.boolean(), notifyByMail: z.boolean() })
+  .partial();
+
 export const signUpInput = z.object({ email: emailAddress, password: newPassword, ...profileInput.shape });
 
 /** A deleted user's name is empty. */
 export const person = z.object({ id: z.string(), displayName: z.string() });
 
+export const trackRecord = z.object({ memberSince: timestamp, given: z.number(), collected: z.number() });
+
 export const user = person.extend({
+  emailConfirmed: z.boolean(),
+  notifyByPush: z.boolean(),
+  notifyByMail: z.boolean(),
+  record: trackRecord,
   email: z.string(),
   language: z.enum(languages),
   role: z.enum(roles),
@@ -57,7 +67,8 @@ export const credentials = z.object({
 
 export type SignInInput = z.output<typeof signInInput>;
 export type SignUpInput = z.output<typeof signUpInput>;
-export type ProfileInput = z.output<typeof profileInput>;
+export type ProfileChange = z.output<typeof profileChange>;
+export type TrackRecord = z.output<typeof trackRecord>;
 export type PasswordChange = z.output<typeof passwordChange>;
 export type Person = z.output<typeof person>;
 export type User = z.output<typeof user>;

@@ -24,6 +24,8 @@ export type Output<E extends Endpoint> = z.output<E['output']>;
 
 export const idParams = z.object({ id: z.string().regex(/^[\w-]{1,64}$/) });
 export const nothing = z.object({});
+/** The output of a route that answers with a file. */
+export const fileContent = z.string().meta({ format: 'binary' });
 export const timestamp = z.iso.datetime();
 
 /** The largest whole number that both databases keep in an `integer` column. */

@@ -57,6 +57,8 @@ export const campaign = z.object({
       quantityOpen: z.number(),
     }),
   ),
+  /** For the owner: the moderators have hidden it from everyone else. */
+  hidden: z.boolean().optional(),
   version: z.number(),
   actions: z.array(z.enum(campaignActions)),
   createdAt: timestamp,

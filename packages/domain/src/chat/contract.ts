@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   type Endpoint,
+  fileContent,
   idParams,
   MAX_INTEGER,
   nothing,
@@ -9,7 +10,7 @@ import {
   pageQuery,
   queryNumber,
 } from '../api';
-import { message, messageInput, thread } from './schemas';
+import { message, messageInput, phrases, thread } from './schemas';
 
 const seq = numberBetween(0, MAX_INTEGER).int();
 
@@ -20,6 +21,10 @@ const messagesQuery = pageQuery.extend({
 });
 
 export type MessagesQuery = z.output<typeof messagesQuery>;
+
+/** Only a moderator gets `reports`: how many are open. */
+const unread = z.object({ messages: z.number(), notifications: z.number(), reports: z.number().optional() });
+export type Unread = z.output<typeof unread>;
 
 export const chatApi = {
   threads: {
@@ -56,6 +61,41 @@ export const chatApi = {
     body: messageInput,
     output: message,
   },
+  sendPhrase: {
+    method: 'POST',
+    path: '/threads/:id/phrases',
+    summary: 'Send a ready phrase',
+    access: 'signedIn',
+    params: idParams,
+    body: z.object({ phrase: z.enum(phrases) }),
+    output: message,
+  },
+  proposePickup: {
+    method: 'POST',
+    path: '/threads/:id/pickup',
+    summary: 'Propose a time for the pickup, in place of any earlier one',
+    access: 'signedIn',
+    params: idParams,
+    body: z.object({ at: z.iso.datetime({ offset: true }), timeZone: z.string().max(64).default('UTC') }),
+    output: thread,
+  },
+  agreePickup: {
+    method: 'POST',
+    path: '/threads/:id/pickup/accept',
+    summary: "Accept the other member's proposal",
+    access: 'signedIn',
+    params: idParams,
+    body: z.object({ seq }),
+    output: thread,
+  },
+  pickupCalendar: {
+    method: 'GET',
+    path: '/threads/:id/pickup.ics',
+    summary: 'Download the agreed pickup for a calendar',
+    access: 'signedIn',
+    params: idParams,
+    output: fileContent,
+  },
   markRead: {
     method: 'POST',
     path: '/threads/:id/read',
@@ -70,6 +110,6 @@ export const chatApi = {
     path: '/me/unread',
     summary: 'Count what I have not read',
     access: 'signedIn',
-    output: z.object({ messages: z.number(), notifications: z.number() }),
+    output: unread,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { person } from '../accounts';
+import { person, trackRecord } from '../accounts';
 import { timestamp } from '../api';
 import { paragraph } from '../text';
 
@@ -19,7 +19,13 @@ export const eventKinds = [
   'received',
   'unpledged',
   'closed',
+  'proposed',
+  'agreed',
 ] as const;
+
+/** Ready phrases, which each reader sees in their own language. */
+export const phrases = ['onMyWay', 'runningLate', 'arrived', 'thanks'] as const;
+export const MAX_PICKUP_DAYS = 60;
 
 export const messageInput = z.object({ text: paragraph(messageLimits) });
 
@@ -27,9 +33,12 @@ export const message = z.object({
   id: z.string(),
   threadId: z.string(),
   seq: z.number(),
-  kind: z.enum(['text', ...eventKinds]),
+  kind: z.enum(['text', 'phrase', 'removed', ...eventKinds]),
   senderId: z.string(),
   text: z.string(),
+  phrase: z.enum(phrases).optional(),
+  /** The time that was proposed or agreed. */
+  pickupAt: timestamp.optional(),
   sentAt: timestamp,
   /** Whether the member who did not send it has read it. */
   read: z.boolean(),
@@ -41,6 +50,12 @@ export const thread = z.object({
   refId: z.string(),
   memberIds: z.array(z.string()),
   other: person.extend({ deleted: z.boolean() }),
+  /** The other member's. */
+  record: trackRecord,
+  /** `plan` proposes a pickup and `agree` accepts the other's. `release` suggests cancelling after a no-show. */
+  actions: z.array(z.enum(['write', 'plan', 'agree', 'release'])),
+  /** `seq` is the message that proposed it. */
+  pickup: z.object({ seq: z.number(), at: timestamp, agreed: z.boolean() }).nullable(),
   /** What the thread is about, enough for a row in a list. */
   subject: z.object({ title: z.string(), photo: z.string().nullable() }),
   lastMessage: message,
@@ -49,5 +64,6 @@ export const thread = z.object({
 });
 
 export type EventKind = (typeof eventKinds)[number];
+export type Phrase = (typeof phrases)[number];
 export type Message = z.output<typeof message>;
 export type Thread = z.output<typeof thread>;

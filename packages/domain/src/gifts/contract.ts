@@ -18,13 +18,8 @@ const ownListQuery = pageQuery.extend({ state: z.enum(giftStates).optional() });
 export type GiftArea = z.output<typeof area>;
 export type OwnListQuery = z.output<typeof ownListQuery>;
 
-const step = {
-  method: 'POST',
-  access: 'signedIn',
-  params: idParams,
-  body: z.object({ version: version.optional() }),
-  output: gift,
-} as const;
+const bare = { access: 'signedIn', params: idParams, output: gift } as const;
+const step = { ...bare, method: 'POST', body: z.object({ version: version.optional() }) } as const;
 
 export const giftApi = {
   publish: {
@@ -81,6 +76,14 @@ export const giftApi = {
   collect: { ...step, path: '/gifts/:id/collect', summary: 'Confirm the collection, as the taker' },
   give: { ...step, path: '/gifts/:id/give', summary: 'Mark a gift as given' },
   withdraw: { ...step, path: '/gifts/:id/withdraw', summary: 'Withdraw a gift' },
+  confirm: { ...bare, method: 'POST', path: '/gifts/:id/confirm', summary: 'Say that a gift is still there' },
+  watch: {
+    ...bare,
+    method: 'POST',
+    path: '/gifts/:id/watch',
+    summary: 'Be told when a reserved gift is free again',
+  },
+  unwatch: { ...bare, method: 'DELETE', path: '/gifts/:id/watch', summary: 'Stop waiting for a gift' },
   mine: {
     method: 'GET',
     path: '/me/gifts',

@@ -33,6 +33,7 @@ export interface GiftFacts {
   state: GiftState;
   collectedAt: number | null;
   version: number;
+  isHidden: boolean;
 }
 
 export function roleOf(gift: GiftFacts, userId: string): GiftRole {
@@ -55,6 +56,7 @@ export function objectionTo(
   }
   if (version !== gift.version) return 'STALE';
   if (action === 'reserve' && gift.state === 'reserved') return 'ALREADY_RESERVED';
+  if (action === 'edit' && gift.isHidden) return 'WRONG_STATE';
   if (action === 'collect' && gift.collectedAt !== null) return 'WRONG_STATE';
   return from.includes(gift.state) ? null : 'WRONG_STATE';
 }

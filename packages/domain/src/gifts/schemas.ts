@@ -40,6 +40,12 @@ export const gift = z.object({
   reservedAt: timestamp.nullable(),
   collectedAt: timestamp.nullable(),
   threadId: z.string().nullable(),
+  /** For the giver: the moderators have hidden it from everyone else. */
+  hidden: z.boolean().optional(),
+  /** For the giver: it has waited so long that they are asked whether it is still there. */
+  needsConfirming: z.boolean().optional(),
+  /** Where one reserved gift is read by someone else: whether they have asked to hear when it is free. */
+  watched: z.boolean().optional(),
   version: z.number(),
   actions: z.array(z.enum(giftActions)),
   createdAt: timestamp,

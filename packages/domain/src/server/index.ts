@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languages } from '../accounts';
 import type { Endpoint } from '../api';
 
 export const serverApi = {
@@ -8,6 +9,14 @@ export const serverApi = {
     summary: 'Check that the server and its database answer',
     access: 'public',
     output: z.object({ status: z.literal('ok') }),
+  },
+  legal: {
+    method: 'GET',
+    path: '/share/legal',
+    summary: "Read the community's rules and the privacy notice",
+    access: 'public',
+    query: z.object({ language: z.enum(languages).default('en') }),
+    output: z.object({ rules: z.string(), privacy: z.string() }),
   },
   info: {
     method: 'GET',

@@ -1,10 +1,11 @@
-import type { ProfileInput, SignInInput, SignUpInput } from '@free-goods/domain/accounts';
+import type { ProfileChange, SignInInput, SignUpInput } from '@free-goods/domain/accounts';
 import { Refusal } from '@free-goods/domain/api';
 import { type Db, lockUser, type Tables } from '../../infra/database';
 import { digest, newId } from '../../infra/ids';
 import { forgive, spend } from '../../infra/rate-limits';
 import { type Services, type Write, write } from '../../infra/services';
 import { limits } from './limits';
+import { requestLink } from './mails';
 import { hashNewPassword, passwordMatches } from './passwords';
 import { startSignIn, type Tokens } from './sign-ins';
 
@@ -33,6 +34,8 @@ export async function signUp(services: Services, input: SignUpInput, network: st
         language: input.language,
         role: 'member',
         sanctions: 0,
+        wants_push: 1,
+        wants_mail: 1,
         created_at: current.now,
       })
       .onConflict((conflict) => conflict.column('email').doNothing())
@@ -40,6 +43,7 @@ export async function signUp(services: Services, input: SignUpInput, network: st
       .executeTakeFirst();
     if (!created) throw new Refusal('EMAIL_IN_USE');
     await ensureNotBarred(current.db, input.email);
+    await requestLink(current, created.id, 'confirm');
     return startSignIn(current, created.id);
   });
 }
@@ -78,15 +82,20 @@ export function signIn(services: Services, input: SignInInput, network: string):
   return withPassword(services, input, network, (current, user) => startSignIn(current, user.id));
 }
 
-export async function updateProfile(
-  { db }: Write,
-  userId: string,
-  { displayName, language }: Partial<ProfileInput>,
-): Promise<string> {
-  if (displayName || language) {
+const asFlag = (wanted: boolean | undefined): 0 | 1 | undefined =>
+  wanted === undefined ? undefined : wanted ? 1 : 0;
+
+export async function updateProfile({ db }: Write, userId: string, change: ProfileChange): Promise<string> {
+  const { displayName, language, notifyByPush, notifyByMail } = change;
+  if (Object.keys(change).length > 0) {
     await db
       .updateTable('users')
-      .set({ display_name: displayName, language })
+      .set({
+        display_name: displayName,
+        language,
+        wants_push: asFlag(notifyByPush),
+        wants_mail: asFlag(notifyByMail),
+      })
       .where('id', '=', userId)
       .execute();
   }

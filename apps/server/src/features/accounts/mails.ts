@@ -1,8 +1,8 @@
 import type { Language } from '@free-goods/domain/accounts';
 import { lockUser } from '../../infra/database';
 import type { Mail } from '../../infra/mailer';
-import { type Job, job } from '../../infra/outbox';
-import { write } from '../../infra/services';
+import { enqueue, type Job, job } from '../../infra/outbox';
+import { type Write, write } from '../../infra/services';
 import { makeLink, type Purpose } from './links';
 
 // None names the user: whoever signs up with another's address must not get to write to them.
@@ -38,7 +38,7 @@ const wordings: Record<Purpose, Record<Language, (link: string) => Omit<Mail, 't
 };
 
 /** The link is made when the mail goes out, so it is never stored and its time starts then. */
-export const mailLink = job<{ userId: string; purpose: Purpose }>(
+const mailLink = job<{ userId: string; purpose: Purpose }>(
   'mail a link',
   async (services, { userId, purpose }) => {
     const mail = await write(services, async (current) => {
@@ -53,5 +53,9 @@ export const mailLink = job<{ userId: string; purpose: Purpose }>(
     if (mail) await services.mailer?.send(mail);
   },
 );
+
+export async function requestLink(current: Write, userId: string, purpose: Purpose): Promise<void> {
+  if (current.settings.mail) await enqueue(current, mailLink, { userId, purpose }, { userId });
+}
 
 export const accountJobs: Job[] = [mailLink];

@@ -1,13 +1,13 @@
 import type { PasswordChange } from '@free-goods/domain/accounts';
 import { invalidField } from '@free-goods/domain/api';
 import type { Caller } from '../../infra/http/callers';
-import { enqueue } from '../../infra/outbox';
+
 import { spend } from '../../infra/rate-limits';
 import { type Services, type Write, write } from '../../infra/services';
 import { withPassword } from './commands';
 import { limits } from './limits';
 import { redeemLink, revokeLinks } from './links';
-import { mailLink } from './mails';
+import { requestLink } from './mails';
 import { hashNewPassword } from './passwords';
 import { endSignIns } from './sign-ins';
 import { showOwnUser } from './views';
@@ -28,8 +28,7 @@ export function requestReset(services: Services, email: string, network: string)
       .select('id')
       .where('email', '=', email)
       .executeTakeFirst();
-    if (user && services.mailer)
-      await enqueue(current, mailLink, { userId: user.id, purpose: 'reset' }, { userId: user.id });
+    if (user) await requestLink(current, user.id, 'reset');
   });
 }
 

@@ -6,6 +6,7 @@ import { networkOf } from '../../infra/http/network';
 import { command, type Route, route, showNothing } from '../../infra/http/routes';
 import { type Services, write } from '../../infra/services';
 import { signIn, signUp, updateProfile } from './commands';
+import { changeEmail, confirmEmail, resendConfirmation } from './email-commands';
 import { changePassword, confirmReset, requestReset } from './password-commands';
 import { endSignIns, REFRESH_LIFETIME, renewSignIn, type Tokens } from './sign-ins';
 import { showOwnUser } from './views';
@@ -85,6 +86,17 @@ export const accountRoutes: Route[] = [
     changePassword(services, call, call.body, networkOf(call.request)).then(showNothing),
   ),
 
+  route(accountApi.changeEmail, async (services, { userId, body, request }) => {
+    await changeEmail(services, userId, body, networkOf(request));
+    return showOwnUser(services.db, userId);
+  }),
+  route(accountApi.confirmEmail, (services, { body }) =>
+    confirmEmail(services, body.token).then(showNothing),
+  ),
+  command(accountApi.resendConfirmation, {
+    run: (current, { userId }) => resendConfirmation(current, userId),
+    present: showNothing,
+  }),
   route(accountApi.me, ({ db }, { userId }) => showOwnUser(db, userId)),
 
   command(accountApi.updateMe, {

@@ -15,7 +15,10 @@ import { type Db, type LocationColumns, lockRow, type Tables } from '../../infra
 import { newId } from '../../infra/ids';
 import { locationColumns } from '../../infra/locations';
 import { type Chore, write as inTransaction, type Write } from '../../infra/services';
+import { ensureVisible } from '../blocks';
 import { addEvent } from '../chat';
+import { announce } from '../live';
+import { notify } from '../notifications';
 import { attachPhotos } from '../photos';
 import { loadCampaign, loadItems } from './queries';
 import type { CampaignRow } from './views';
@@ -37,18 +40,31 @@ async function lockOwnActive(
   version?: number,
 ): Promise<CampaignRow> {
   const campaign = await lockCampaign(db, id);
+  await ensureVisible(db, { userId }, campaign);
   if (campaign.owner_id !== userId) throw new Refusal('FORBIDDEN');
   if (version !== undefined && version !== campaign.version) throw new Refusal('STALE');
   ensureActive(campaign, now);
   return campaign;
 }
 
+async function lockEditable(
+  write: Write,
+  userId: string,
+  id: string,
+  version?: number,
+): Promise<CampaignRow> {
+  const campaign = await lockOwnActive(write, userId, id, version);
+  if (campaign.sanctions > 0) throw new Refusal('WRONG_STATE');
+  return campaign;
+}
+
 async function update(
-  db: Db,
+  write: Write,
   campaign: CampaignRow,
   changes: Partial<Tables['campaigns']> = {},
 ): Promise<void> {
-  await db
+  announce(write, { changed: 'campaign', id: campaign.id });
+  await write.db
     .updateTable('campaigns')
     .set({ ...changes, version: campaign.version + 1 })
     .where('id', '=', campaign.id)
@@ -56,7 +72,7 @@ async function update(
 }
 
 export async function close(write: Write, campaign: CampaignRow, state: CampaignState): Promise<void> {
-  await update(write.db, campaign, { state });
+  await update(write, campaign, { state });
   const cancelled = await write.db
     .updateTable('pledges')
     .set({ state: 'cancelled' })
@@ -65,6 +81,20 @@ export async function close(write: Write, campaign: CampaignRow, state: Campaign
     .returning('thread_id')
     .execute();
   for (const pledge of cancelled) await addEvent(write, pledge.thread_id, campaign.owner_id, 'closed');
+  const donors = await write.db
+    .selectFrom('pledges')
+    .select('donor_id')
+    .distinct()
+    .where('campaign_id', '=', campaign.id)
+    .where('state', '=', 'received')
+    .execute();
+  const notice = {
+    kind: state === 'completed' ? 'completed' : 'over',
+    refId: campaign.id,
+    actorId: campaign.owner_id,
+  } as const;
+  for (const { donor_id } of campaign.sanctions > 0 ? [] : donors) await notify(write, donor_id, notice);
+  if (state !== 'ended') await notify(write, campaign.owner_id, notice);
 }
 
 export async function completeIfFull(write: Write, campaign: CampaignRow): Promise<void> {
@@ -131,9 +161,9 @@ export async function editCampaign(
   id: string,
   { version, title, goal, coverPhoto, location }: Partial<CampaignDetails> & { version: number },
 ): Promise<string> {
-  const campaign = await lockOwnActive(write, userId, id, version);
+  const campaign = await lockEditable(write, userId, id, version);
   if (coverPhoto !== undefined) await attachCover(write, userId, id, coverPhoto);
-  await update(write.db, campaign, {
+  await update(write, campaign, {
     title,
     goal,
     cover_photo: coverPhoto,
@@ -143,11 +173,11 @@ export async function editCampaign(
 }
 
 export async function addItem(write: Write, userId: string, id: string, item: ItemInput): Promise<string> {
-  const campaign = await lockOwnActive(write, userId, id);
+  const campaign = await lockEditable(write, userId, id);
   const { length } = await loadItems(write.db, [id]);
   if (length >= campaignLimits.items.max) throw invalidField('items', 'too_many');
   await insertItems(write.db, id, [item], length);
-  await update(write.db, campaign);
+  await update(write, campaign);
   return id;
 }
 
@@ -158,12 +188,12 @@ export async function reduceItem(
   itemId: string,
   needed: number,
 ): Promise<string> {
-  const campaign = await lockOwnActive(write, userId, id);
+  const campaign = await lockEditable(write, userId, id);
   const item = (await loadItems(write.db, [id])).find((candidate) => candidate.id === itemId);
   if (!item) throw new Refusal('NOT_FOUND');
   if (needed > item.needed || needed < item.received) throw invalidField('quantityNeeded', 'out_of_range');
   await write.db.updateTable('campaign_items').set({ needed }).where('id', '=', itemId).execute();
-  await update(write.db, campaign);
+  await update(write, campaign);
   await completeIfFull(write, campaign);
   return id;
 }

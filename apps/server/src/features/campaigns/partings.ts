@@ -3,20 +3,21 @@ import { campaignStateAt, openPledgeStates } from '@free-goods/domain/campaigns'
 import { type Db, lockRow } from '../../infra/database';
 import type { Write } from '../../infra/services';
 import { addEvent, describeThreads } from '../chat';
-import { sanctionPhotos } from '../photos';
+import { attachPhotos, sanctionPhotos } from '../photos';
 import { close, lockCampaign } from './commands';
+import { ERASED_TITLE } from './queries';
 
 async function campaignsOf(db: Db, userId: string): Promise<string[]> {
   const own = await db
     .selectFrom('campaigns')
     .select('id')
     .where('owner_id', '=', userId)
+    .where('title', '<>', ERASED_TITLE)
     .orderBy('id')
     .execute();
   return own.map(({ id }) => id);
 }
 
-/** The line in each thread is the one that this member's own action would leave. */
 async function cancelOpenPledges(
   write: Write,
   campaignId: string,
@@ -54,22 +55,25 @@ export async function cancelPledgesBy(
 }
 
 /** The rows stay, blank, because donors' pledges refer to them. */
-export async function eraseCampaignsOf(write: Write, userId: string): Promise<void> {
+export async function eraseCampaign(write: Write, id: string): Promise<void> {
   const { db } = write;
+  const campaign = await lockCampaign(db, id);
+  const state = campaignStateAt(write.now, campaign.state, campaign.end_at);
+  if (campaign.state === 'active') await close(write, campaign, state === 'active' ? 'ended' : state);
   const nowhere = { lat: 0, lng: 0, x: 0, y: 0, z: 0, town: '', street: null, house_number: null };
-  for (const id of await campaignsOf(db, userId)) {
-    const campaign = await lockCampaign(db, id);
-    const state = campaignStateAt(write.now, campaign.state, campaign.end_at);
-    if (campaign.state === 'active') await close(write, campaign, state === 'active' ? 'ended' : state);
-    await db
-      .updateTable('campaigns')
-      .set({ title: '', goal: '', cover_photo: null, ...nowhere })
-      .where('id', '=', id)
-      .execute();
-    await db.updateTable('campaign_items').set({ name: '' }).where('campaign_id', '=', id).execute();
-    for (const pledge of await db.selectFrom('pledges').select('id').where('campaign_id', '=', id).execute())
-      await describeThreads(write, { refId: pledge.id, title: '', photo: null });
-  }
+  await db
+    .updateTable('campaigns')
+    .set({ title: ERASED_TITLE, goal: '', cover_photo: null, ...nowhere })
+    .where('id', '=', id)
+    .execute();
+  await db.updateTable('campaign_items').set({ name: '' }).where('campaign_id', '=', id).execute();
+  await attachPhotos(write, campaign.owner_id, id, []);
+  for (const pledge of await db.selectFrom('pledges').select('id').where('campaign_id', '=', id).execute())
+    await describeThreads(write, { refId: pledge.id, title: '', photo: null });
+}
+
+export async function eraseCampaignsOf(write: Write, userId: string): Promise<void> {
+  for (const id of await campaignsOf(write.db, userId)) await eraseCampaign(write, id);
 }
 
 /** Hides a campaign from all but its owner, or with -1 takes that back. */

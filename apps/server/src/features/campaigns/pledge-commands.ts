@@ -3,7 +3,10 @@ import { openQuantity, type PledgeAction, pledgeTransitions } from '@free-goods/
 import type { Db } from '../../infra/database';
 import { newId } from '../../infra/ids';
 import type { Write } from '../../infra/services';
+import { recordHandover } from '../accounts';
+import { ensureVisible } from '../blocks';
 import { addEvent, openThread } from '../chat';
+import { announce } from '../live';
 import { completeIfFull, ensureActive, lockCampaign } from './commands';
 import { loadPledge } from './pledge-queries';
 import { loadItems } from './queries';
@@ -32,6 +35,7 @@ export async function makePledge(
 ): Promise<string> {
   const { db, now } = write;
   const campaign = await lockCampaign(db, campaignId);
+  await ensureVisible(db, { userId }, campaign);
   if (campaign.owner_id === userId) throw new Refusal('OWN_CAMPAIGN');
   ensureActive(campaign, now);
   const item = await itemWithRoomFor(db, campaignId, itemId, quantity);
@@ -76,12 +80,14 @@ export async function decidePledge(
 
   await db.updateTable('pledges').set({ state: to }).where('id', '=', id).execute();
   await addEvent(write, pledge.thread_id, userId, events[action]);
+  announce(write, { changed: 'campaign', id: campaign.id });
   if (action === 'receive') {
     await db
       .updateTable('campaign_items')
       .set((eb) => ({ received: eb('received', '+', pledge.quantity) }))
       .where('id', '=', pledge.item_id)
       .execute();
+    await recordHandover(write, pledge.donor_id, userId, pledge.quantity);
     await completeIfFull(write, campaign);
   }
   return id;

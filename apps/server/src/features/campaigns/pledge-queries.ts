@@ -3,6 +3,7 @@ import type { Pledge, PledgesQuery } from '@free-goods/domain/campaigns';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/database';
 import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { ensureVisible } from '../blocks';
 import { loadCampaign } from './queries';
 import { type PledgeRow, pledgeView, type Viewer } from './views';
 
@@ -19,6 +20,7 @@ function visiblePledges(db: Db, userId: string) {
       'title',
       'campaigns.state as campaign_state',
       'end_at',
+      'campaigns.sanctions',
       'name as item_name',
       'display_name as donor_name',
     ])
@@ -39,9 +41,10 @@ export async function listPledges(
   campaignId?: string,
 ): Promise<Page<Pledge>> {
   const after = readCursor(cursor);
+  if (campaignId) await ensureVisible(db, viewer, await loadCampaign(db, campaignId));
   let query = visiblePledges(db, viewer.userId);
   query = campaignId
-    ? query.where('pledges.campaign_id', '=', (await loadCampaign(db, campaignId)).id)
+    ? query.where('pledges.campaign_id', '=', campaignId)
     : query.where('donor_id', '=', viewer.userId);
   // `pledgeStateIn` in SQL, for an expiry that has not been stored yet.
   const shownState = sql`case when end_at <= ${viewer.now} and pledges.state in ('pending', 'accepted') then 'cancelled' else pledges.state end`;

@@ -5,7 +5,10 @@ import { sql } from 'kysely';
 import { type Db, isAnyOf } from '../../infra/database';
 import { squaredChordFrom } from '../../infra/locations';
 import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { blockBetween, ensureVisible } from '../blocks';
 import { type CampaignRow, campaignView, type ItemRow, type Viewer } from './views';
+
+export const ERASED_TITLE = '';
 
 function namedCampaigns(db: Db) {
   return db
@@ -13,7 +16,7 @@ function namedCampaigns(db: Db) {
     .innerJoin('users', 'users.id', 'owner_id')
     .selectAll('campaigns')
     .select('display_name as owner_name')
-    .where('deleted_at', 'is', null);
+    .where('title', '<>', ERASED_TITLE);
 }
 
 export function loadCampaign(db: Db, id: string): Promise<CampaignRow> {
@@ -58,6 +61,7 @@ async function viewerOf(
 
 export async function showCampaign(db: Db, viewer: Viewer, id: string): Promise<Campaign> {
   const row = await loadCampaign(db, id);
+  await ensureVisible(db, viewer, row);
   return (await viewerOf(db, viewer, [row]))(row);
 }
 
@@ -90,7 +94,11 @@ async function pageOf(
 export function listActive(db: Db, viewer: Viewer, query: CampaignsQuery): Promise<Page<Campaign>> {
   const { lat, lng, radiusKm } = query;
   const endingSoon = query.endingSoon === 'true';
-  let chosen = namedCampaigns(db).where('state', '=', 'active').where('end_at', '>', viewer.now);
+  let chosen = namedCampaigns(db)
+    .where('state', '=', 'active')
+    .where('end_at', '>', viewer.now)
+    .where('campaigns.sanctions', '=', 0)
+    .where((eb) => eb.not(blockBetween(viewer.userId, eb.ref('owner_id'))));
   if (lat !== undefined && lng !== undefined)
     chosen = chosen.where(squaredChordFrom({ lat, lng }), '<=', squaredChordOfMetres(radiusKm * 1000));
   if (endingSoon) chosen = chosen.where('end_at', '<=', viewer.now + ENDING_SOON_DAYS * DAY_MS);

@@ -5,6 +5,7 @@ import {
   pledgeActions,
   pledgeApi,
 } from '@free-goods/domain/campaigns';
+import { DAY } from '../../infra/clock';
 import type { Caller } from '../../infra/http/callers';
 import { command, type Route, route } from '../../infra/http/routes';
 import type { Services } from '../../infra/services';
@@ -31,6 +32,7 @@ export const campaignRoutes: Route[] = [
   ),
   route(campaignApi.read, (services, call) => present(services, call, call.params.id)),
   command(campaignApi.launch, {
+    limit: { name: 'campaigns', count: 20, windowMs: DAY },
     run: (write, { userId, body }) => launchCampaign(write, userId, body),
     present,
   }),
@@ -58,6 +60,7 @@ export const campaignRoutes: Route[] = [
   route(pledgeApi.mine, (services, call) => listPledges(services.db, viewer(services, call), call.query)),
   route(pledgeApi.read, (services, call) => presentPledge(services, call, call.params.id)),
   command(pledgeApi.make, {
+    limit: { name: 'pledges', count: 200, windowMs: DAY },
     run: (write, { userId, params, body }) =>
       makePledge(write, userId, params.id, body.campaignItemId, body.quantity),
     present: presentPledge,

@@ -21,6 +21,7 @@ export type PledgeRow = Tables['pledges'] & {
   title: string;
   campaign_state: CampaignState;
   end_at: number;
+  sanctions: number;
   item_name: string;
   donor_name: string;
 };
@@ -39,8 +40,9 @@ export function campaignView(
   const state = campaignStateAt(now, row.state, row.end_at);
   const isActive = state === 'active';
   const isOwner = row.owner_id === userId;
+  const ownActions: Campaign['actions'] = row.sanctions > 0 ? ['end'] : ['edit', 'end'];
   const actions: Campaign['actions'] = isOwner
-    ? ['edit', 'end']
+    ? ownActions
     : items.some((item) => openQuantity(item) > 0)
       ? ['donate']
       : [];
@@ -64,6 +66,7 @@ export function campaignView(
       quantityReceived: item.received,
       quantityOpen: openQuantity(isActive ? item : { ...item, accepted: 0 }),
     })),
+    hidden: row.sanctions > 0 || undefined,
     version: row.version,
     actions: isActive ? actions : [],
     createdAt: toIso(row.start_at),
@@ -79,7 +82,7 @@ export function pledgeView(row: PledgeRow, { userId, now }: Viewer): Pledge {
   return {
     id: row.id,
     campaignId: row.campaign_id,
-    campaignTitle: row.title,
+    campaignTitle: row.sanctions > 0 ? '' : row.title,
     campaignItemId: row.item_id,
     itemName: row.item_name,
     donorId: row.donor_id,

@@ -1,9 +1,14 @@
 import { Refusal } from '@free-goods/domain/api';
 import type { EventKind, Message, Thread } from '@free-goods/domain/chat';
+import { sql } from 'kysely';
 import { lockRow } from '../../infra/database';
 import { newId } from '../../infra/ids';
 import type { Write } from '../../infra/services';
+import { announce } from '../live';
+import { markNotificationsRead, notify } from '../notifications';
+import { followHandover } from './handovers';
 import { loadMembership } from './queries';
+import { isWritable } from './views';
 
 export type Subject = Pick<Thread, 'kind' | 'refId'> & Thread['subject'];
 
@@ -49,13 +54,14 @@ export async function describeThreads(
 }
 
 /** Raising the thread's counter locks it, so messages commit in the order of their numbers and a poll skips none. */
-async function append(
-  { db, now }: Write,
+export async function append(
+  write: Write,
   threadId: string,
   senderId: string,
-  kind: Message['kind'],
+  kind: Exclude<Message['kind'], 'removed'>,
   text: string,
 ): Promise<number> {
+  const { db, now } = write;
   const { seq } = await db
     .updateTable('threads')
     .set((eb) => ({ last_seq: eb('last_seq', '+', 1) }))
@@ -75,19 +81,22 @@ async function append(
       sanctions: 0,
     })
     .execute();
-  await db
+  const members = await db
     .updateTable('thread_members')
-    .set((eb) => ({
+    .set({
       last_message_at: now,
-      unread_count: eb
-        .case()
-        .when('user_id', '=', senderId)
-        .then(eb.ref('unread_count'))
-        .else(eb('unread_count', '+', 1))
-        .end(),
-    }))
+      unread_count: sql`unread_count + case user_id when ${senderId} then 0 else 1 end`,
+    })
     .where('thread_id', '=', threadId)
+    .returning('user_id')
     .execute();
+  const isSaid = kind === 'text' || kind === 'phrase';
+  for (const { user_id: readerId } of members) {
+    announce(write, { changed: isSaid ? 'messages' : 'handover', id: threadId }, readerId);
+    if (readerId === senderId) continue;
+    await followHandover(write, { threadId, senderId, readerId, kind });
+    await notify(write, readerId, { kind: isSaid ? 'message' : kind, refId: threadId, actorId: senderId });
+  }
   return seq;
 }
 
@@ -104,19 +113,29 @@ export async function sendMessage(
   write: Write,
   userId: string,
   threadId: string,
+  kind: 'text' | 'phrase',
   text: string,
-): Promise<number> {
-  const { otherDeletedAt } = await loadMembership(write.db, userId, threadId);
-  if (otherDeletedAt !== null) throw new Refusal('FORBIDDEN');
-  return append(write, threadId, userId, 'text', text);
+): Promise<string> {
+  if (!isWritable(await loadMembership(write.db, userId, threadId))) throw new Refusal('FORBIDDEN');
+  return String(await append(write, threadId, userId, kind, text));
+}
+
+/** Hides a message's text from both members, or with -1 takes that back. */
+export async function sanctionMessage({ db }: Write, id: string, change: 1 | -1): Promise<void> {
+  await db
+    .updateTable('messages')
+    .set((eb) => ({ sanctions: eb('sanctions', '+', change) }))
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function markRead(
-  { db }: Write,
+  write: Write,
   userId: string,
   threadId: string,
   upTo: number,
 ): Promise<string> {
+  const { db } = write;
   await lockRow(db, 'threads', threadId);
   const { readSeq, lastSeq } = await loadMembership(db, userId, threadId);
   const nowRead = Math.max(readSeq, Math.min(upTo, lastSeq));
@@ -132,5 +151,6 @@ export async function markRead(
     .where('thread_id', '=', threadId)
     .where('user_id', '=', userId)
     .execute();
+  if (nowRead === lastSeq) await markNotificationsRead(write, userId, { refId: threadId });
   return threadId;
 }

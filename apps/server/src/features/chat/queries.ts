@@ -3,7 +3,8 @@ import type { Message, MessagesQuery, Thread } from '@free-goods/domain/chat';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/database';
 import { mapPage, readCursor, toPage } from '../../infra/paging';
-import { messageView, type Reading, threadView } from './views';
+import { blockBetween } from '../blocks';
+import { type Membership, messageView, type Reader, threadView } from './views';
 
 function memberships(db: Db, userId: string) {
   return db
@@ -19,6 +20,7 @@ function memberships(db: Db, userId: string) {
       'mine.read_seq as readSeq',
       'theirs.read_seq as otherReadSeq',
       'threads.last_seq as lastSeq',
+      blockBetween(sql.ref('mine.user_id'), sql.ref('mine.other_id')).as('isBlocked'),
     ])
     .where('mine.user_id', '=', userId);
 }
@@ -29,6 +31,10 @@ function threadRows(db: Db, userId: string) {
       join.onRef('messages.thread_id', '=', 'threads.id').onRef('seq', '=', 'threads.last_seq'),
     )
     .selectAll('messages')
+    .leftJoin('track_records', 'track_records.user_id', 'mine.other_id')
+    .select(['users.created_at', 'given', 'collected'])
+    .leftJoin('handovers', 'handovers.thread_id', 'threads.id')
+    .select(['owner_id', 'pickup_seq', 'pickup_at', 'proposed_by', 'agreed_at', 'release_at'])
     .select(['threads.kind as threadKind', 'ref_id as refId', 'title', 'photo'])
     .select(['mine.other_id as otherId', 'display_name as otherName', 'mine.unread_count as unreadCount']);
 }
@@ -36,23 +42,20 @@ function threadRows(db: Db, userId: string) {
 // Another person's thread is answered like one that does not exist.
 const notFound = (): Refusal => new Refusal('NOT_FOUND');
 
-export function loadMembership(
-  db: Db,
-  userId: string,
-  threadId: string,
-): Promise<Reading & { lastSeq: number }> {
+export function loadMembership(db: Db, userId: string, threadId: string): Promise<Membership> {
   return memberships(db, userId).where('mine.thread_id', '=', threadId).executeTakeFirstOrThrow(notFound);
 }
 
-export async function showThread(db: Db, userId: string, threadId: string): Promise<Thread> {
+export async function showThread(db: Db, { userId, now }: Reader, threadId: string): Promise<Thread> {
   return threadView(
     await threadRows(db, userId).where('mine.thread_id', '=', threadId).executeTakeFirstOrThrow(notFound),
+    now,
   );
 }
 
 export async function listThreads(
   db: Db,
-  userId: string,
+  { userId, now }: Reader,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Thread>> {
   const after = readCursor(cursor);
@@ -64,7 +67,7 @@ export async function listThreads(
   const rows = await query.limit(limit + 1).execute();
   return mapPage(
     toPage(rows, limit, (row) => ({ rank: row.sent_at, id: row.thread_id })),
-    threadView,
+    (row) => threadView(row, now),
   );
 }
 

@@ -1,27 +1,59 @@
-import { chatApi } from '@free-goods/domain/chat';
-import { command, type Route, route } from '../../infra/http/routes';
+import { chatApi, type Message, type Thread } from '@free-goods/domain/chat';
+import { HOUR } from '../../infra/clock';
+import { command, download, type Route, route, showNothing } from '../../infra/http/routes';
+import type { RateLimit } from '../../infra/rate-limits';
+import type { Services } from '../../infra/services';
 import { markRead, sendMessage } from './commands';
-import { countUnread, listMessages, listThreads, showMessage, showThread } from './queries';
+import { agreePickup, pickupCalendar, proposePickup } from './pickups';
+import { listMessages, listThreads, showMessage, showThread } from './queries';
+
+const limit: RateLimit = { name: 'messages', count: 600, windowMs: HOUR };
+
+interface InThread {
+  userId: string;
+  params: { id: string };
+}
+
+function presentThread({ db, clock }: Services, { userId, params }: InThread): Promise<Thread> {
+  return showThread(db, { userId, now: clock.now() }, params.id);
+}
+
+function presentMessage({ db }: Services, { userId, params }: InThread, seq: string): Promise<Message> {
+  return showMessage(db, userId, params.id, Number(seq));
+}
 
 export const chatRoutes: Route[] = [
-  route(chatApi.threads, ({ db }, { userId, query }) => listThreads(db, userId, query)),
-  route(chatApi.thread, ({ db }, { userId, params }) => showThread(db, userId, params.id)),
+  route(chatApi.threads, ({ db, clock }, { userId, query }) =>
+    listThreads(db, { userId, now: clock.now() }, query),
+  ),
+  route(chatApi.thread, presentThread),
   route(chatApi.messages, ({ db }, { userId, params, query }) => listMessages(db, userId, params.id, query)),
-
   command(chatApi.send, {
-    run: async (write, { userId, params, body }) =>
-      String(await sendMessage(write, userId, params.id, body.text)),
-    present: ({ db }, { userId, params }, seq) => showMessage(db, userId, params.id, Number(seq)),
+    limit,
+    run: (write, { userId, params, body }) => sendMessage(write, userId, params.id, 'text', body.text),
+    present: presentMessage,
   }),
-
+  command(chatApi.sendPhrase, {
+    limit,
+    run: (write, { userId, params, body }) => sendMessage(write, userId, params.id, 'phrase', body.phrase),
+    present: presentMessage,
+  }),
   command(chatApi.markRead, {
     run: (write, { userId, params, body }) => markRead(write, userId, params.id, body.upTo),
-    present: async () => ({}),
+    present: showNothing,
   }),
-
-  // Everything that a user is told arrives as a line in a thread, so there are no notifications to count.
-  route(chatApi.unread, async ({ db }, { userId }) => ({
-    messages: await countUnread(db, userId),
-    notifications: 0,
+  command(chatApi.proposePickup, {
+    limit,
+    run: (write, { userId, params, body }) => proposePickup(write, userId, params.id, body),
+    present: presentThread,
+  }),
+  command(chatApi.agreePickup, {
+    run: (write, { userId, params, body }) => agreePickup(write, userId, params.id, body.seq),
+    present: presentThread,
+  }),
+  download(chatApi.pickupCalendar, async (services, { userId, params }) => ({
+    name: 'pickup.ics',
+    type: 'text/calendar; charset=utf-8',
+    content: await pickupCalendar(services, userId, params.id),
   })),
 ];

@@ -6,11 +6,20 @@ import { cancelPledgesBy, eraseCampaignsOf } from '../campaigns';
 import { endReservations, eraseGiftsOf } from '../gifts';
 import { erasePhotosOf, removeFiles } from '../photos';
 
-const ownTables = ['mail_links', 'idempotency_keys', 'jobs', 'blocks'] as const;
+const ownTables = [
+  'mail_links',
+  'idempotency_keys',
+  'jobs',
+  'blocks',
+  'notifications',
+  'gift_watches',
+  'track_records',
+] as const;
 
-const scrubDisk: Job<object> = { ...job('scrub the disk', ({ db }) => dropErasedPages(db)), isVital: true };
-
-export const dataRightsJobs: Job[] = [scrubDisk];
+export const scrubDisk: Job<object> = {
+  ...job('scrub the disk', ({ db }) => dropErasedPages(db)),
+  isVital: true,
+};
 
 async function erase(current: Write, userId: string): Promise<void> {
   const { db, now } = current;
@@ -32,6 +41,7 @@ async function erase(current: Write, userId: string): Promise<void> {
       display_name: '',
       language: 'en',
       role: 'member',
+      mail_key: null,
       deleted_at: now,
     })
     .where('id', '=', userId)

@@ -1,2 +1,3 @@
-export { dataRightsJobs } from './deletion';
+export { scrubDisk } from './deletion';
+export { enforceRetention, planRetention } from './retention';
 export { dataRightsRoutes } from './routes';

@@ -9,15 +9,18 @@ import {
   stateAfter,
 } from '@free-goods/domain/gifts';
 import { DAY } from '../../infra/clock';
-import { type Db, lockRow } from '../../infra/database';
+
 import { newId } from '../../infra/ids';
 import { type RateLimit, spend } from '../../infra/rate-limits';
 import type { Write } from '../../infra/services';
+import { recordHandover } from '../accounts';
 import { addEvent, describeThreads, openThread, type Subject } from '../chat';
 import { attachPhotos } from '../photos';
-import { countReservations, loadGift } from './queries';
+import { lockVisibleGift } from './locks';
+import { countReservations } from './queries';
 import { contentColumns, contentOf, type GiftRow, insertGifts, unreserved, updateGift } from './storage';
 import { factsOf } from './views';
+import { endWatches } from './waiting';
 
 /** Reserving reveals an address, so cancelled reservations count too. */
 const reservations: RateLimit = { name: 'reservations', count: 20, windowMs: DAY };
@@ -30,11 +33,6 @@ const eventOfStep = {
 } satisfies Partial<Record<GiftAction, EventKind>>;
 
 export type Step = keyof typeof eventOfStep;
-
-export async function lockGift(db: Db, id: string): Promise<GiftRow> {
-  await lockRow(db, 'gifts', id);
-  return loadGift(db, id);
-}
 
 function ensureAllowed(action: GiftAction, gift: GiftRow, userId: string, version?: number): void {
   const objection = objectionTo(action, factsOf(gift), userId, version);
@@ -59,15 +57,10 @@ export async function editGift(
   id: string,
   { version, ...changes }: Partial<GiftInput> & { version: number },
 ): Promise<string> {
-  const gift = await lockGift(write.db, id);
+  const gift = await lockVisibleGift(write.db, userId, id);
   ensureAllowed('edit', gift, userId, version);
   if (changes.photos) await attachPhotos(write, userId, id, changes.photos);
-  const edited = await updateGift(
-    write.db,
-    gift,
-    contentColumns({ ...contentOf(gift), ...changes }),
-    write.now,
-  );
+  const edited = await updateGift(write, gift, contentColumns({ ...contentOf(gift), ...changes }));
   await describeThreads(write, subjectOf(edited));
   if (gift.thread_id) await addEvent(write, gift.thread_id, userId, 'edited');
   return id;
@@ -77,7 +70,7 @@ export async function editGift(
 export async function reserveGift(write: Write, userId: string, id: string): Promise<string> {
   const { db, now } = write;
   await spend(write, reservations, userId);
-  const gift = await lockGift(db, id);
+  const gift = await lockVisibleGift(db, userId, id);
   if (holdsReservation(factsOf(gift), userId)) return id;
   ensureAllowed('reserve', gift, userId);
   if ((await countReservations(db, userId)) >= MAX_ACTIVE_RESERVATIONS)
@@ -85,7 +78,7 @@ export async function reserveGift(write: Write, userId: string, id: string): Pro
 
   const threadId = await openThread(write, subjectOf(gift), gift.owner_id, userId);
   const state = stateAfter('reserve', factsOf(gift));
-  await updateGift(db, gift, { state, reserved_by: userId, reserved_at: now, thread_id: threadId }, now);
+  await updateGift(write, gift, { state, reserved_by: userId, reserved_at: now, thread_id: threadId });
   await addEvent(write, threadId, userId, 'reserved');
   return id;
 }
@@ -98,8 +91,11 @@ export async function applyStep(write: Write, gift: GiftRow, step: Step, actorId
     collect: { collected_at: write.now },
     give: {},
   };
-  await updateGift(write.db, gift, { state: stateAfter(step, factsOf(gift)), ...effects[step] }, write.now);
+  const changed = await updateGift(write, gift, { state: stateAfter(step, factsOf(gift)), ...effects[step] });
   if (gift.thread_id) await addEvent(write, gift.thread_id, actorId, eventOfStep[step]);
+  if (changed.state !== 'reserved') await endWatches(write, changed);
+  if (changed.state === 'given' && gift.reserved_by)
+    await recordHandover(write, gift.owner_id, gift.reserved_by, 1);
 }
 
 export async function takeStep(
@@ -109,7 +105,7 @@ export async function takeStep(
   step: Step,
   version?: number,
 ): Promise<string> {
-  const gift = await lockGift(write.db, id);
+  const gift = await lockVisibleGift(write.db, userId, id);
   ensureAllowed(step, gift, userId, version);
   await applyStep(write, gift, step, userId);
   return id;

@@ -6,6 +6,7 @@ import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from 'kys
 import { type Db, isAnyOf, type Tables } from '../../infra/database';
 import { squaredChordFrom } from '../../infra/locations';
 import { type Cursor, readCursor, toPage } from '../../infra/paging';
+import { blockBetween, type Onlooker } from '../blocks';
 import { boxAround, EVERY_GIFT, KEY_LENGTH, keyOf } from './cells';
 
 const FIRST_RING_M = 500;
@@ -53,9 +54,16 @@ function matching(db: Db, search: Search): Cells {
 }
 
 /** The index rows of the gifts that fit a search within a circle. A gift can have several. */
-export function cellsWithin(db: Db, area: GiftArea, metres: number): Cells {
+export function cellsWithin(
+  db: Db,
+  { userId, hasBlocks = true }: Onlooker,
+  area: GiftArea,
+  metres: number,
+): Cells {
   const box = boxAround(area, metres);
+  const owner = sql<string>`(select owner_id from gifts where id = gift_id)`;
   return matching(db, parseSearch(area.q))
+    .$if(hasBlocks, (cells) => cells.where((eb) => eb.not(blockBetween(userId, owner))))
     .where(isAnyOf(db, 'band', box.bands))
     .where('east', '>=', box.west)
     .where('east', '<=', box.east)
@@ -68,7 +76,11 @@ function growthFor(wanted: number, found: number): number {
 }
 
 /** Searches in growing rings, so that the cost follows the size of the page, not of the town. Ranks are squared chords. */
-export async function findNearest(db: Db, query: GiftArea & PageQuery): Promise<Page<Cursor>> {
+export async function findNearest(
+  db: Db,
+  viewer: Onlooker,
+  query: GiftArea & PageQuery,
+): Promise<Page<Cursor>> {
   const after = readCursor(query.cursor);
   const rank = squaredChordFrom(query);
   const start = after ? metresOfSquaredChord(after.rank) : 0;
@@ -77,7 +89,7 @@ export async function findNearest(db: Db, query: GiftArea & PageQuery): Promise<
 
   for (let width = FIRST_RING_M; ; ) {
     const reach = Math.min(radius, start + width);
-    let ring = cellsWithin(db, query, reach).select([rank.as('rank'), 'gift_id as id']);
+    let ring = cellsWithin(db, viewer, query, reach).select([rank.as('rank'), 'gift_id as id']);
     if (query.q) ring = ring.distinct();
     if (after) ring = ring.where(sql<boolean>`(${rank}, gift_id) > (${after.rank}, ${after.id})`);
     const found = await ring.orderBy('rank').orderBy('id').limit(wanted).execute();

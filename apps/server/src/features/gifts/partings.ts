@@ -1,9 +1,9 @@
-// What becomes of gifts when a user leaves, is suspended, or blocks another.
-
+// What becomes of gifts when a user leaves, is suspended or blocks another, and when their time is up.
 import type { Write } from '../../infra/services';
 import { describeThreads } from '../chat';
-import { sanctionPhotos } from '../photos';
-import { applyStep, lockGift, subjectOf } from './commands';
+import { attachPhotos, sanctionPhotos } from '../photos';
+import { applyStep, subjectOf } from './commands';
+import { lockGift } from './locks';
 import { updateGift } from './storage';
 
 async function idsWhere(
@@ -17,11 +17,10 @@ async function idsWhere(
 }
 
 /** A gift that was already collected is not listed again. */
-async function endReservation(write: Write, id: string, actorId: string, otherId?: string): Promise<void> {
+async function endReservation(write: Write, id: string, actorId: string, otherId = actorId): Promise<void> {
   const gift = await lockGift(write.db, id);
   const parties = [gift.owner_id, gift.reserved_by];
-  if (gift.state !== 'reserved' || ![actorId, otherId ?? actorId].every((userId) => parties.includes(userId)))
-    return;
+  if (gift.state !== 'reserved' || !parties.includes(actorId) || !parties.includes(otherId)) return;
   if (gift.collected_at === null) await applyStep(write, gift, 'cancel', actorId);
   else await applyStep(write, gift, 'give', gift.owner_id);
 }
@@ -33,23 +32,25 @@ export async function endReservations(write: Write, userId: string, otherId?: st
       await endReservation(write, id, userId, otherId);
 }
 
+export async function eraseGift(write: Write, id: string): Promise<void> {
+  const gift = await lockGift(write.db, id);
+  if (gift.state === 'available' || gift.state === 'reserved')
+    await applyStep(write, gift, 'withdraw', gift.owner_id);
+  await describeThreads(write, { refId: id, title: '', photo: null });
+  await attachPhotos(write, gift.owner_id, id, []);
+  await write.db.deleteFrom('gifts').where('id', '=', id).execute();
+}
+
 export async function eraseGiftsOf(write: Write, userId: string): Promise<void> {
-  for (const id of await idsWhere(write, 'owner_id', userId)) {
-    const gift = await lockGift(write.db, id);
-    if (gift.state === 'available' || gift.state === 'reserved')
-      await applyStep(write, gift, 'withdraw', userId);
-    await describeThreads(write, { refId: id, title: '', photo: null });
-  }
-  await write.db.deleteFrom('gifts').where('owner_id', '=', userId).execute();
+  for (const id of await idsWhere(write, 'owner_id', userId)) await eraseGift(write, id);
 }
 
 /** Hides a gift from all but its giver, or with -1 takes that back. */
 export async function sanctionGift(write: Write, id: string, change: 1 | -1): Promise<void> {
-  const known = await write.db.selectFrom('gifts').select('owner_id').where('id', '=', id).executeTakeFirst();
-  if (!known) return;
-  await endReservation(write, id, known.owner_id);
+  if (!(await write.db.selectFrom('gifts').select('id').where('id', '=', id).executeTakeFirst())) return;
   const gift = await lockGift(write.db, id);
-  const changed = await updateGift(write.db, gift, { sanctions: gift.sanctions + change }, write.now);
+  const changed = await updateGift(write, gift, { sanctions: gift.sanctions + change });
+  await endReservation(write, id, gift.owner_id);
   await sanctionPhotos(write, id, change);
   await describeThreads(write, subjectOf(changed));
 }

@@ -4,6 +4,7 @@ import type { Gift, GiftArea, OwnListQuery } from '@free-goods/domain/gifts';
 import { sql } from 'kysely';
 import { type Db, isAnyOf } from '../../infra/database';
 import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { blockBetween, ensureVisible, type Onlooker } from '../blocks';
 import { findNearest } from './nearby';
 import { giftView, type NamedGiftRow } from './views';
 
@@ -22,12 +23,22 @@ export function loadGift(db: Db, id: string): Promise<NamedGiftRow> {
     .executeTakeFirstOrThrow(() => new Refusal('NOT_FOUND'));
 }
 
-export async function showGift(db: Db, viewerId: string, id: string, position?: Point): Promise<Gift> {
-  return giftView(await loadGift(db, id), viewerId, position);
+export async function showGift(db: Db, viewer: Onlooker, id: string, position?: Point): Promise<Gift> {
+  const row = await loadGift(db, id);
+  await ensureVisible(db, viewer, row);
+  const gift = giftView(row, viewer.userId, position);
+  if (gift.state !== 'reserved' || gift.taker) return gift;
+  const watch = await db
+    .selectFrom('gift_watches')
+    .select('gift_id')
+    .where('gift_id', '=', id)
+    .where('user_id', '=', viewer.userId)
+    .executeTakeFirst();
+  return { ...gift, watched: watch !== undefined };
 }
 
-export async function listNearby(db: Db, viewerId: string, query: GiftArea & PageQuery): Promise<Page<Gift>> {
-  const { items, nextCursor } = await findNearest(db, query);
+export async function listNearby(db: Db, viewer: Onlooker, query: GiftArea & PageQuery): Promise<Page<Gift>> {
+  const { items, nextCursor } = await findNearest(db, viewer, query);
   const ids = items.map(({ id }) => id);
   const rows = await namedGifts(db)
     .where(isAnyOf(db, 'gifts.id', ids))
@@ -36,7 +47,7 @@ export async function listNearby(db: Db, viewerId: string, query: GiftArea & Pag
   const gifts = ids.flatMap((id) => {
     const row = rowsById.get(id);
     // It may have been reserved between the two queries.
-    return row?.state === 'available' ? giftView(row, viewerId, query) : [];
+    return row?.state === 'available' && row.sanctions === 0 ? giftView(row, viewer.userId, query) : [];
   });
   return { items: gifts, nextCursor };
 }
@@ -56,6 +67,10 @@ export async function listOwn(
   const sinceColumn = sql.ref(`gifts.${since}`);
   const after = readCursor(cursor);
   let query = namedGifts(db).where(person, '=', userId);
+  if (role === 'taker')
+    query = query
+      .where('gifts.sanctions', '=', 0)
+      .where((eb) => eb.not(blockBetween(userId, eb.ref('owner_id'))));
   if (state) query = query.where('state', '=', state);
   if (after) query = query.where(sql<boolean>`(${sinceColumn}, gifts.id) < (${after.rank}, ${after.id})`);
   const rows = await query

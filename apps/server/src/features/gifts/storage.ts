@@ -2,6 +2,8 @@ import type { GiftInput } from '@free-goods/domain/gifts';
 import { searchTermsOf } from '@free-goods/domain/text';
 import type { Db, Tables } from '../../infra/database';
 import { locationColumns } from '../../infra/locations';
+import type { Write } from '../../infra/services';
+import { announce } from '../live';
 import { cellsOf, keyOf, placeOf } from './cells';
 
 export type GiftRow = Tables['gifts'];
@@ -77,6 +79,7 @@ export async function insertGifts(db: Db, gifts: NewGift[]): Promise<void> {
       ...unreserved,
       version: 1,
       sanctions: 0,
+      asked_at: null,
       created_at: gift.createdAt,
       updated_at: gift.createdAt,
     }),
@@ -86,19 +89,16 @@ export async function insertGifts(db: Db, gifts: NewGift[]): Promise<void> {
 }
 
 /** Every change of a gift goes through here, which raises its version and keeps the index in step. */
-export async function updateGift(
-  db: Db,
-  gift: GiftRow,
-  changes: Partial<GiftRow>,
-  now: number,
-): Promise<GiftRow> {
+export async function updateGift(write: Write, gift: GiftRow, changes: Partial<GiftRow>): Promise<GiftRow> {
+  const { db, now } = write;
   const changed = await db
     .updateTable('gifts')
-    .set({ ...changes, version: gift.version + 1, updated_at: now })
+    .set({ ...changes, version: gift.version + 1, updated_at: now, asked_at: null })
     .where('id', '=', gift.id)
     .returningAll()
     .executeTakeFirstOrThrow();
   if (gift.state === 'available') await removeFromIndex(db, gift);
   await addToIndex(db, [changed]);
+  announce(write, { changed: 'gift', id: gift.id });
   return changed;
 }

@@ -23,6 +23,7 @@ export function factsOf(row: GiftRow): GiftFacts {
     state: row.state,
     collectedAt: row.collected_at,
     version: row.version,
+    isHidden: row.sanctions > 0,
   };
 }
 
@@ -51,6 +52,8 @@ export function giftView(row: NamedGiftRow, viewerId: string, position?: Point):
     distanceKm: position ? roundedKm(distanceMetres(position, publicPoint(row))) : null,
     state: row.state,
     version: row.version,
+    hidden: row.sanctions > 0 || undefined,
+    needsConfirming: (role === 'giver' && row.asked_at !== null) || undefined,
     actions: actionsFor(facts, viewerId),
     createdAt: toIso(row.created_at),
     updatedAt: toIso(row.updated_at),

@@ -3,6 +3,7 @@ import type { CampaignState, PledgeState } from '@free-goods/domain/campaigns';
 import type { Message, Thread } from '@free-goods/domain/chat';
 import type { Vector } from '@free-goods/domain/geo';
 import type { Condition, GiftState } from '@free-goods/domain/gifts';
+import type { NotificationKind } from '@free-goods/domain/notifications';
 import type { DecisionAction, ReportKind, ReportReason } from '@free-goods/domain/safety';
 import type { Kysely } from 'kysely';
 
@@ -30,6 +31,10 @@ export interface Tables {
     language: Language;
     role: Role;
     deleted_at: number | null;
+    wants_push: 0 | 1;
+    wants_mail: 0 | 1;
+    /** Set once the address is confirmed. It lets a mail's link switch mails off. */
+    mail_key: string | null;
     created_at: number;
   };
   sign_ins: { id: string; user_id: string; expires_at: number };
@@ -73,6 +78,8 @@ export interface Tables {
       reserved_by: string | null;
       reserved_at: number | null;
       collected_at: number | null;
+      /** When the giver was asked whether it is still there. */
+      asked_at: number | null;
       thread_id: string | null;
       version: number;
       created_at: number;
@@ -144,6 +151,34 @@ export interface Tables {
     text: string;
     sent_at: number;
   };
+  /** A row for each thread whose reservation or pledge is still under way. */
+  handovers: {
+    thread_id: string;
+    owner_id: string;
+    /** The message that proposed the pickup. */
+    pickup_seq: number | null;
+    pickup_at: number | null;
+    pickup_zone: string | null;
+    proposed_by: string | null;
+    agreed_at: number | null;
+    /** From when the giver is offered to release the gift. Null for a pledge. */
+    release_at: number | null;
+    release_told_at: number | null;
+  };
+  track_records: { user_id: string; given: number; collected: number };
+  gift_watches: { gift_id: string; user_id: string };
+  notifications: {
+    user_id: string;
+    ref_id: string;
+    kind: NotificationKind;
+    id: string;
+    actor_id: string | null;
+    stage: 'new' | 'mailed' | 'read';
+    created_at: number;
+  };
+  /** `address` is an Expo token or, with `web_keys`, a Web Push endpoint. */
+  push_targets: { sign_in_id: string; user_id: string; address: string; web_keys: string | null };
+  server_secrets: { name: string; value: string };
   blocks: { user_id: string; other_id: string; created_at: number };
   reports: {
     id: string;
@@ -157,7 +192,8 @@ export interface Tables {
     excerpt: string;
     /** A JSON list of thumbnails, in Base64. */
     photos: string;
-    state: 'open' | 'decided';
+    /** Null while the report is open. */
+    decision_id: string | null;
     created_at: number;
   };
   decisions: {
@@ -168,7 +204,6 @@ export interface Tables {
     kind: ReportKind;
     ref_id: string;
     user_id: string;
-    reporter_id: string | null;
     reason: string;
     created_at: number;
     /** A hash of the suspended user's address, for as long as the suspension lasts. */

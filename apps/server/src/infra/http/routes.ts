@@ -70,3 +70,24 @@ export function command<E extends Endpoint & { access: Exclude<Endpoint['access'
 
 /** The `present` of a command that has no result to show. */
 export const showNothing = async (): Promise<Record<string, never>> => ({});
+
+interface File {
+  /** Ours, never a user's text. */
+  name: string;
+  type: string;
+  content: string | NodeJS.ReadableStream;
+}
+
+/** A route that answers with a file to save. */
+export function download<E extends Endpoint>(
+  endpoint: E,
+  make: (services: Services, call: Call<E>) => Promise<File>,
+): Route {
+  return route(endpoint, async (services, call) => {
+    const { name, type, content } = await make(services, call);
+    return call.reply
+      .type(type)
+      .header('content-disposition', `attachment; filename="${name}"`)
+      .send(content) as never;
+  });
+}

@@ -30,7 +30,7 @@ export async function addSafety(db: Kysely<unknown>): Promise<void> {
     .addColumn('reason', 'text', required)
     .addColumn('note', 'text', required)
     .addColumn('excerpt', 'text', required)
-    .addColumn('state', 'text', required)
+    .addColumn('decision_id', key)
     .addColumn('created_at', 'bigint', required)
     .addColumn('photos', 'text', required)
     .execute();
@@ -43,7 +43,6 @@ export async function addSafety(db: Kysely<unknown>): Promise<void> {
     .addColumn('kind', 'text', required)
     .addColumn('ref_id', key, required)
     .addColumn('user_id', key, refersTo('users.id'))
-    .addColumn('reporter_id', key, (column) => column.references('users.id'))
     .addColumn('reason', 'text', required)
     .addColumn('created_at', 'bigint', required)
     .addColumn('barred_email', key)
@@ -55,12 +54,12 @@ export async function addSafety(db: Kysely<unknown>): Promise<void> {
   const indexes: [string, string, string[]][] = [
     ['messages_by_id', 'messages', ['id']],
     ['blocks_by_other', 'blocks', ['other_id', 'user_id']],
-    ['reports_by_state', 'reports', ['state', 'created_at', 'id']],
+    ['reports_by_decision', 'reports', ['decision_id', 'created_at', 'id']],
     ['reports_by_ref', 'reports', ['ref_id']],
     ['reports_by_reporter', 'reports', ['reporter_id']],
     ['decisions_by_time', 'decisions', ['created_at', 'id']],
     ['decisions_by_user', 'decisions', ['user_id']],
-    ['decisions_by_reporter', 'decisions', ['reporter_id']],
+
     ['decisions_by_email', 'decisions', ['barred_email']],
   ];
   for (const [name, table, columns] of indexes)

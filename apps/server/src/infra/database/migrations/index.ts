@@ -7,6 +7,8 @@ import { createGifts } from './0005-gifts';
 import { createCampaigns } from './0006-campaigns';
 import { addAccountCare } from './0007-account-care';
 import { addSafety } from './0008-safety';
+import { addNotifications } from './0009-notifications';
+import { addHandovers } from './0010-handovers';
 
 /** A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +20,6 @@ export const migrations: Record<string, Migration> = {
   '0006-campaigns': { up: createCampaigns },
   '0007-account-care': { up: addAccountCare },
   '0008-safety': { up: addSafety },
+  '0009-notifications': { up: addNotifications },
+  '0010-handovers': { up: addHandovers },
 };

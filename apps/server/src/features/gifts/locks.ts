@@ -1,0 +1,15 @@
+import { type Db, lockRow } from '../../infra/database';
+import { ensureVisible } from '../blocks';
+import { loadGift } from './queries';
+import type { GiftRow } from './storage';
+
+export async function lockGift(db: Db, id: string): Promise<GiftRow> {
+  await lockRow(db, 'gifts', id);
+  return loadGift(db, id);
+}
+
+export async function lockVisibleGift(db: Db, userId: string, id: string): Promise<GiftRow> {
+  const gift = await lockGift(db, id);
+  await ensureVisible(db, { userId }, gift);
+  return gift;
+}

@@ -1,0 +1,91 @@
+import type { Page, PageQuery } from '@free-goods/domain/api';
+import type { Notification, NotificationKind } from '@free-goods/domain/notifications';
+import { sql } from 'kysely';
+import { toIso } from '../../infra/clock';
+import type { Db } from '../../infra/database';
+import { mapPage, readCursor, toPage } from '../../infra/paging';
+import type { Write } from '../../infra/services';
+import { blockBetween } from '../blocks';
+import { announce } from '../live';
+
+/** A block ends what was open. The blocked user hears of that as of any other cancellation. */
+const endings: NotificationKind[] = ['cancelled', 'unpledged', 'given'];
+
+/** A user's notifications, without those that a block has since come between. */
+export function noticesFor(db: Db, userId: string) {
+  return db
+    .selectFrom('notifications')
+    .leftJoin('users as actor', 'actor.id', 'actor_id')
+    .leftJoin('handovers', 'handovers.thread_id', 'notifications.ref_id')
+    .selectAll('notifications')
+    .select(['actor.display_name as actor_name', 'pickup_at', 'pickup_zone'])
+    .where('notifications.user_id', '=', userId)
+    .where((eb) =>
+      eb('notifications.kind', 'in', endings).or(eb.not(blockBetween(userId, eb.ref('actor_id')))),
+    );
+}
+
+export async function listNotifications(
+  db: Db,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+  const after = readCursor(cursor);
+  let query = noticesFor(db, userId)
+    .leftJoin('threads', 'threads.id', 'notifications.ref_id')
+    .leftJoin('gifts', (join) =>
+      join.onRef('gifts.id', '=', 'notifications.ref_id').on('gifts.sanctions', '=', 0),
+    )
+    .select(['threads.photo', 'gifts.photos']);
+  if (after)
+    query = query.where(
+      sql<boolean>`(notifications.created_at, notifications.id) < (${after.rank}, ${after.id})`,
+    );
+  const rows = await query
+    .orderBy('notifications.created_at', 'desc')
+    .orderBy('notifications.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return mapPage(
+    toPage(rows, limit, (row) => ({ rank: row.created_at, id: row.id })),
+    (row) => ({
+      id: row.id,
+      kind: row.kind,
+      refId: row.ref_id,
+      actor: row.actor_id === null ? null : { id: row.actor_id, displayName: row.actor_name ?? '' },
+      photo: row.photos ? JSON.parse(row.photos)[0] : row.photo,
+      pickupAt: row.pickup_at === null ? null : toIso(row.pickup_at),
+      createdAt: toIso(row.created_at),
+      read: row.stage === 'read',
+    }),
+  );
+}
+
+const unreadStages = ['new', 'mailed'] as const;
+
+export async function countUnreadNotifications(db: Db, userId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('notifications')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('user_id', '=', userId)
+    .where('stage', 'in', unreadStages)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function markNotificationsRead(
+  write: Write,
+  userId: string,
+  { refId, actorId, upTo = write.now }: { refId?: string; actorId?: string; upTo?: number },
+): Promise<void> {
+  let unread = write.db
+    .updateTable('notifications')
+    .set({ stage: 'read' })
+    .where('user_id', '=', userId)
+    .where('stage', 'in', unreadStages)
+    .where('created_at', '<=', upTo);
+  if (refId) unread = unread.where('ref_id', '=', refId);
+  if (actorId) unread = unread.where('actor_id', '=', actorId);
+  const { numUpdatedRows } = await unread.executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) announce(write, { changed: 'unread' }, userId);
+}

@@ -1,0 +1,4 @@
+export { listBlocks } from './blocking';
+export { endSuspensions } from './decisions';
+export { countOpenReports, listDecisionsFor } from './queries';
+export { safetyRoutes } from './routes';

@@ -1,0 +1,138 @@
+import { invalidField, Refusal } from '@free-goods/domain/api';
+import type { NoticeInput, ReportInput, ReportKind } from '@free-goods/domain/safety';
+import { DAY } from '../../infra/clock';
+import type { Db } from '../../infra/database';
+import { newId } from '../../infra/ids';
+import { type RateLimit, spend } from '../../infra/rate-limits';
+import { type Services, write } from '../../infra/services';
+import { ERASED_TITLE } from '../campaigns';
+import { readPhoto } from '../photos';
+
+const limit: RateLimit = { name: 'reports', count: 50, windowMs: DAY };
+
+/** What a moderator gets to see. It never holds a street or a position. */
+interface Copy {
+  authorId: string;
+  excerpt: string;
+  photos: string[];
+}
+
+const copiers: Record<ReportKind, (db: Db, id: string, reporterId: string) => Promise<Copy | undefined>> = {
+  async gift(db, id) {
+    const gift = await db
+      .selectFrom('gifts')
+      .selectAll()
+      .where('id', '=', id)
+      .where('sanctions', '=', 0)
+      .executeTakeFirst();
+    return (
+      gift && {
+        authorId: gift.owner_id,
+        excerpt: `${gift.description}\n${gift.town}`,
+        photos: JSON.parse(gift.photos),
+      }
+    );
+  },
+  async campaign(db, id) {
+    const campaign = await db
+      .selectFrom('campaigns')
+      .selectAll()
+      .where('id', '=', id)
+      .where('sanctions', '=', 0)
+      .executeTakeFirst();
+    if (!campaign || campaign.title === ERASED_TITLE) return undefined;
+    const items = await db
+      .selectFrom('campaign_items')
+      .select('name')
+      .where('campaign_id', '=', id)
+      .orderBy('position')
+      .execute();
+    const lines = [campaign.title, campaign.goal, items.map(({ name }) => name).join(', '), campaign.town];
+    return {
+      authorId: campaign.owner_id,
+      excerpt: lines.filter(Boolean).join('\n'),
+      photos: campaign.cover_photo ? [campaign.cover_photo] : [],
+    };
+  },
+  async message(db, id, reporterId) {
+    const message = await db
+      .selectFrom('messages')
+      .innerJoin('thread_members', 'thread_members.thread_id', 'messages.thread_id')
+      .select(['sender_id', 'text'])
+      .where('id', '=', id)
+      .where('kind', '=', 'text')
+      .where('user_id', '=', reporterId)
+      .executeTakeFirst();
+    return message && { authorId: message.sender_id, excerpt: message.text, photos: [] };
+  },
+  async user(db, id) {
+    const user = await db.selectFrom('users').select('display_name').where('id', '=', id).executeTakeFirst();
+    return user && { authorId: id, excerpt: user.display_name, photos: [] };
+  },
+};
+
+interface Reporter {
+  userId?: string;
+  /** Whom the limit counts: the user, or a network address. */
+  subject: string;
+  contact?: string;
+}
+
+/** The report keeps its own thumbnails, so that neither an edit nor a deletion takes the evidence away. */
+export async function fileReport(
+  services: Services,
+  reporter: Reporter,
+  { kind, refId, reason, note }: ReportInput,
+): Promise<void> {
+  const copy = await copiers[kind](services.db, refId, reporter.userId ?? '');
+  if (!copy) throw new Refusal('NOT_FOUND');
+  if (copy.authorId === reporter.userId) throw new Refusal('FORBIDDEN');
+  const thumbnails = await Promise.allSettled(copy.photos.map((key) => readPhoto(services, key, 'thumb')));
+  const photos = thumbnails.flatMap((read) =>
+    read.status === 'fulfilled' ? read.value.toString('base64') : [],
+  );
+  await write(services, async (current) => {
+    const { db, now } = current;
+    await spend(current, limit, reporter.subject);
+    // Sent again, as after a lost reply, it stays one report.
+    const same = await db
+      .selectFrom('reports')
+      .select(['reporter_id', 'note'])
+      .where('ref_id', '=', refId)
+      .where('decision_id', 'is', null)
+      .where('reason', '=', reason)
+      .where('note', '=', note)
+      .execute();
+    if (same.some((earlier) => earlier.reporter_id === (reporter.userId ?? null))) return;
+    await db
+      .insertInto('reports')
+      .values({
+        id: newId(),
+        kind,
+        ref_id: refId,
+        author_id: copy.authorId,
+        reporter_id: reporter.userId,
+        contact: reporter.contact || null,
+        reason,
+        note,
+        excerpt: copy.excerpt,
+        photos: JSON.stringify(photos),
+        created_at: now,
+      })
+      .execute();
+  });
+}
+
+export function fileNotice(
+  services: Services,
+  network: string,
+  { link, reason, explanation, contact }: NoticeInput,
+): Promise<void> {
+  const [, kind, refId] = /\b(gift|campaign)s\/([\da-f]{24})\b/.exec(link.toLowerCase()) ?? [];
+  if (!refId) throw invalidField('link', 'invalid');
+  return fileReport(
+    services,
+    { subject: network, contact },
+    { kind: kind as ReportKind, refId, reason, note: explanation },
+  );
+}
