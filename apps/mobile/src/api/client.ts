@@ -1,12 +1,15 @@
 import { type Endpoint, errors, type Input, type Output } from '@free-goods/domain/api';
 import type { PhotoSize } from '@free-goods/domain/photos';
 import { getRandomBytes } from 'expo-crypto';
-import { Platform } from 'react-native';
-import { ApiError, codeOf } from './errors';
+import { saveFile } from '../platform/save-file';
+import { checkConnection } from './connection';
+import { ApiError, codeOf, isPassing } from './errors';
 
-const SERVER_URL =
-  Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000');
-const DEFAULT_TIMEOUT_MS = 15_000;
+import { serverUrl } from './server-address';
+
+const TIMEOUT_MS = { read: 10_000, write: 15_000, download: 600_000 };
+/** A request that takes this long makes the app ask whether the server hangs. */
+const SUSPICIOUS_MS = 3000;
 
 export interface TokenSource {
   /** An access token other than `refused`, renewed if need be. */
@@ -17,6 +20,8 @@ interface Options {
   idempotencyKey?: string;
   timeoutMs?: number;
   form?: FormData;
+  /** Reads a successful answer that is not JSON. */
+  read?(response: Response): Promise<unknown>;
 }
 
 interface Parts {
@@ -31,12 +36,19 @@ export function setTokenSource(source: TokenSource): void {
   tokenSource = source;
 }
 
+type FailureListener = (endpoint: Endpoint, error: ApiError) => void;
+const failureListeners: FailureListener[] = [];
+
+export function onFailedCall(listener: FailureListener): void {
+  failureListeners.push(listener);
+}
+
 function urlOf({ path }: Endpoint, { params = {}, query = {} }: Parts): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     value === undefined ? [] : [[name, String(value)]],
   );
   const filled = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
-  return `${SERVER_URL}${filled}${pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : ''}`;
+  return `${serverUrl()}${filled}${pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : ''}`;
 }
 
 async function send<E extends Endpoint>(
@@ -46,7 +58,13 @@ async function send<E extends Endpoint>(
   token?: string,
 ): Promise<Output<E>> {
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  const timers = [
+    setTimeout(
+      () => abort.abort(),
+      options.timeoutMs ?? TIMEOUT_MS[endpoint.method === 'GET' ? 'read' : 'write'],
+    ),
+    setTimeout(checkConnection, SUSPICIOUS_MS),
+  ];
   const json = parts.body === undefined ? undefined : JSON.stringify(parts.body);
   const headers = {
     ...(json && { 'content-type': 'application/json' }),
@@ -60,14 +78,17 @@ async function send<E extends Endpoint>(
       body: options.form ?? json,
       signal: abort.signal,
     });
-    const answer = await response.json();
+    const answer = await (response.ok && options.read ? options.read(response) : response.json());
     if (response.ok) return answer;
     throw new ApiError(answer.code in errors ? answer.code : 'INTERNAL', answer.data);
   } catch (error) {
     // No answer, or a proxy's page in place of ours.
-    throw error instanceof ApiError ? error : new ApiError('UNREACHABLE');
+    const failure = error instanceof ApiError ? error : new ApiError('UNREACHABLE');
+    if (isPassing(failure)) void checkConnection();
+    for (const listener of failureListeners) listener(endpoint, failure);
+    throw failure;
   } finally {
-    clearTimeout(timer);
+    for (const timer of timers) clearTimeout(timer);
   }
 }
 
@@ -88,8 +109,19 @@ export async function call<E extends Endpoint>(
   }
 }
 
+/** Fetches a file, and hands it to the browser's downloads or the phone's share sheet. */
+export async function download<E extends Endpoint>(
+  endpoint: E,
+  input: Input<E>,
+  name: string,
+): Promise<void> {
+  const read = async (response: Response): Promise<void> =>
+    saveFile(name, response.headers.get('content-type')?.split(';')[0] ?? '', await response.arrayBuffer());
+  await call(endpoint, input, { read, timeoutMs: TIMEOUT_MS.download });
+}
+
 export function photoUrl(key: string, size: PhotoSize): string {
-  return `${SERVER_URL}/photos/${key}${size === 'thumb' ? '?size=thumb' : ''}`;
+  return `${serverUrl()}/photos/${key}${size === 'thumb' ? '?size=thumb' : ''}`;
 }
 
 /** Not `randomUUID`, which a browser withholds from a page on plain HTTP. */

@@ -19,5 +19,5 @@ export function codeOf(error: unknown): FailureCode {
 
 /** Whether the same request might succeed if sent again. */
 export function isPassing(error: unknown): boolean {
-  return ['UNREACHABLE', 'INTERNAL'].includes(codeOf(error));
+  return ['UNREACHABLE', 'UNAVAILABLE', 'INTERNAL'].includes(codeOf(error));
 }

@@ -1,6 +1,14 @@
-import type { Page } from '@free-goods/domain/api';
-import { onlineManager, QueryClient, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import type { Output, Page } from '@free-goods/domain/api';
+import { serverApi } from '@free-goods/domain/server';
+import {
+  QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { call } from './client';
 import { isPassing } from './errors';
 
 export const queryClient = new QueryClient({
@@ -14,19 +22,16 @@ export const queryClient = new QueryClient({
 /** Marks a query whose answer the other side of a handover can change. */
 export const followsThreads = { meta: { followsThreads: true } };
 
-/** Off screen too, so that no cache keeps an address after its reservation has ended. */
 export function refreshAfterThreadNews(): void {
-  void queryClient.invalidateQueries({
-    predicate: ({ meta }) => meta?.followsThreads === true,
-    refetchType: 'all',
-  });
+  void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.followsThreads === true });
 }
 
-export function useOnline(): boolean {
-  return useSyncExternalStore(
-    (notify) => onlineManager.subscribe(notify),
-    () => onlineManager.isOnline(),
-  );
+export function refresh(...queryKey: QueryKey): void {
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+export function useServerInfo(): UseQueryResult<Output<typeof serverApi.info>> {
+  return useQuery({ queryKey: ['server'], queryFn: () => call(serverApi.info, {}), staleTime: 60_000 });
 }
 
 export interface PagedList<Item> {

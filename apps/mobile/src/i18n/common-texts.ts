@@ -14,4 +14,22 @@ export const useCommonText = defineTexts('common', {
     it: 'Sei offline. Puoi guardare, ma non modificare nulla.',
     de: 'Du bist offline. Du kannst stöbern, aber nichts ändern.',
   },
+  crashed: {
+    en: 'Something went wrong on this screen. Your drafts are safe.',
+    it: 'Qualcosa è andato storto in questa schermata. Le tue bozze sono al sicuro.',
+    de: 'Auf dieser Seite ist etwas schiefgegangen. Deine Entwürfe sind sicher.',
+  },
+  notStored: {
+    en: 'This will show once you are back online.',
+    it: 'Comparirà appena torni online.',
+    de: 'Das erscheint, sobald du wieder online bist.',
+  },
+  save: { en: 'Save', it: 'Salva', de: 'Speichern' },
+  record: {
+    en: 'Member since {{since}} · {{given}} given · {{collected}} collected',
+    it: 'Qui da {{since}} · regalati: {{given}} · ritirati: {{collected}}',
+    de: 'Dabei seit {{since}} · {{given}} verschenkt · {{collected}} abgeholt',
+  },
+  showPassword: { en: 'Show password', it: 'Mostra password', de: 'Passwort zeigen' },
+  hidePassword: { en: 'Hide password', it: 'Nascondi password', de: 'Passwort verbergen' },
 });

@@ -2,6 +2,14 @@ import type { Limits } from '@free-goods/domain/text';
 import { codeOf } from '../api';
 import { useErrorTexts } from './error-texts';
 
+const plainCodes = [
+  'required',
+  'invalid_email',
+  'invalid_characters',
+  'too_common',
+  'wrong_password',
+] as const;
+
 export function useErrorText(): (error: unknown) => string {
   const t = useErrorTexts();
   return (error) => t(codeOf(error));
@@ -13,7 +21,8 @@ export function useFieldText(): (code: string | undefined, limits: Limits) => st
   return (code, { min, max }) => {
     if (code === 'too_short') return t(code, { min });
     if (code === 'too_long') return t(code, { max });
-    if (code === 'required' || code === 'invalid_email' || code === 'invalid_characters') return t(code);
+    const plain = plainCodes.find((known) => known === code);
+    if (plain) return t(plain);
     return code && t('invalid');
   };
 }

@@ -14,6 +14,16 @@ export type RootParams = {
   Messages: undefined;
   Thread: { id: string };
   Profile: undefined;
+  Notifications: undefined;
+  Decisions: undefined;
+  Moderation: undefined;
+  Suspended: undefined;
+  Forgot: undefined;
+  Reset: { token?: string } | undefined;
+  ConfirmEmail: { token?: string } | undefined;
+  Unsubscribe: { token?: string } | undefined;
+  Legal: undefined;
+  Notice: { link?: string } | undefined;
 };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

@@ -1,8 +1,9 @@
 import type { Language } from '@free-goods/domain/accounts';
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { noteDeviceConnection } from '../api';
 
 // NetInfo would otherwise probe a third party's server.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -11,7 +12,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export function usePlatformLifecycle(_language: Language): void {
   useEffect(() => {
     const stopWatchingNetwork = NetInfo.addEventListener((state) =>
-      onlineManager.setOnline(state.isConnected !== false),
+      noteDeviceConnection(state.isConnected !== false),
     );
     const appState = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),

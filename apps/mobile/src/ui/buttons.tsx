@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useOnline } from '../api';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { type ColorName, radius, space, TOUCH_TARGET, useColors } from './theme';
@@ -87,6 +88,11 @@ export function Button({
   );
 }
 
+/** A button that changes something on the server. */
+export function WriteButton({ disabled, ...rest }: ButtonProps): ReactNode {
+  return <Button {...rest} disabled={!useOnline() || disabled} />;
+}
+
 export function IconButton({
   icon,
   style,
@@ -97,6 +103,16 @@ export function IconButton({
     <Touchable {...rest} style={[centred, { borderRadius: radius.pill }, style]}>
       <Icon name={icon} size={24} />
       {children}
+    </Touchable>
+  );
+}
+
+export function Link(props: TouchableProps): ReactNode {
+  return (
+    <Touchable role="link" {...props} style={{ justifyContent: 'center' }}>
+      <Text size="small" bold color="onActionSoft">
+        {props.label}
+      </Text>
     </Touchable>
   );
 }

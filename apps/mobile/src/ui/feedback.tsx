@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useOnline } from '../api';
 import { useCommonText, useErrorText } from '../i18n';
 import { Button, type ButtonProps } from './buttons';
 import { Illustration } from './illustration';
@@ -112,6 +113,11 @@ interface LoadingProps {
 export function Loading({ query, skeleton, errorMessage, children }: LoadingProps): ReactNode {
   const t = useCommonText();
   const errorText = useErrorText();
+  // The banner already says why. What was loaded stays, and the rest comes by itself.
+  if (!useOnline()) {
+    const isMissing = query.isPending || errorMessage !== undefined;
+    return isMissing ? <Notice tone="neutral" message={errorMessage ?? t('notStored')} /> : children;
+  }
   if (query.error)
     return (
       <Notice
@@ -121,4 +127,10 @@ export function Loading({ query, skeleton, errorMessage, children }: LoadingProp
       />
     );
   return query.isPending ? <Skeleton heights={skeleton} /> : children;
+}
+
+/** A failed write's error, if there is one. */
+export function Failure({ error }: { error: unknown }): ReactNode {
+  const errorText = useErrorText();
+  return error ? <Notice tone="danger" message={errorText(error)} /> : null;
 }

@@ -1,5 +1,7 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { useCommonText } from '../i18n';
+import { IconButton } from './buttons';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
@@ -75,6 +77,19 @@ export function TextField({ error, hint, accessory, style, ...input }: TextField
       <FieldError message={error} />
     </Stack>
   );
+}
+
+export function PasswordField(props: TextFieldProps): ReactNode {
+  const t = useCommonText();
+  const [isShown, setShown] = useState(false);
+  const toggle = (
+    <IconButton
+      icon={isShown ? 'eyeOff' : 'eye'}
+      label={t(isShown ? 'hidePassword' : 'showPassword')}
+      onPress={() => setShown(!isShown)}
+    />
+  );
+  return <TextField {...props} secureTextEntry={!isShown} autoCapitalize="none" accessory={toggle} />;
 }
 
 export function SearchField(props: InputProps): ReactNode {

@@ -1,21 +1,33 @@
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
+import BanIcon from 'lucide-react-native/icons/ban';
+import BellIcon from 'lucide-react-native/icons/bell';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import CheckIcon from 'lucide-react-native/icons/check';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import DownloadIcon from 'lucide-react-native/icons/download';
 import EyeIcon from 'lucide-react-native/icons/eye';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
+import FileTextIcon from 'lucide-react-native/icons/file-text';
+import FlagIcon from 'lucide-react-native/icons/flag';
 import ImageIcon from 'lucide-react-native/icons/image';
+import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
+import LogOutIcon from 'lucide-react-native/icons/log-out';
+import MailIcon from 'lucide-react-native/icons/mail';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
 import MegaphoneIcon from 'lucide-react-native/icons/megaphone';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import PlusIcon from 'lucide-react-native/icons/plus';
-import RadarIcon from 'lucide-react-native/icons/radar';
+import PrinterIcon from 'lucide-react-native/icons/printer';
 import SearchIcon from 'lucide-react-native/icons/search';
 import SendIcon from 'lucide-react-native/icons/send';
+import ShareIcon from 'lucide-react-native/icons/share-2';
+import ShieldIcon from 'lucide-react-native/icons/shield';
+import TrashIcon from 'lucide-react-native/icons/trash';
 import UserIcon from 'lucide-react-native/icons/user';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -41,7 +53,19 @@ const icons = {
   eyeOff: EyeOffIcon,
   next: ChevronRightIcon,
   previous: ChevronLeftIcon,
-  radius: RadarIcon,
+  block: BanIcon,
+  bell: BellIcon,
+  calendar: CalendarIcon,
+  download: DownloadIcon,
+  document: FileTextIcon,
+  flag: FlagIcon,
+  key: KeyRoundIcon,
+  signOut: LogOutIcon,
+  mail: MailIcon,
+  print: PrinterIcon,
+  share: ShareIcon,
+  shield: ShieldIcon,
+  trash: TrashIcon,
 };
 
 export type IconName = keyof typeof icons;

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, type Ref, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -24,6 +24,15 @@ interface Props {
   children: ReactNode;
 }
 
+/** Goes back or, where a link opened this screen with none under it, to the first one. */
+export function useLeave(): () => void {
+  const navigation = useNavigation();
+  return () =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.dispatch(({ routeNames: [name = ''] }) => CommonActions.reset({ routes: [{ name }] }));
+}
+
 export function Screen({
   title,
   root,
@@ -39,6 +48,7 @@ export function Screen({
   const navigation = useNavigation();
   const online = useOnline();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const goBack = useLeave();
   const column: ViewStyle = {
     width: '100%',
     maxWidth: width,
@@ -47,16 +57,11 @@ export function Screen({
   };
 
   return (
-    <SafeAreaView style={{ flex: 1, backgroundColor: colors.ground }}>
+    <SafeAreaView role="main" style={{ flex: 1, backgroundColor: colors.ground }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <Row gap="xs" style={[column, { minHeight: 60, paddingVertical: space.sm }]}>
           {!root && (
-            <IconButton
-              icon="back"
-              label={t('back')}
-              onPress={navigation.goBack}
-              style={{ marginLeft: -space.sm }}
-            />
+            <IconButton icon="back" label={t('back')} onPress={goBack} style={{ marginLeft: -space.sm }} />
           )}
           <Text
             role="heading"
@@ -67,7 +72,7 @@ export function Screen({
           >
             {title}
           </Text>
-          {headerRight}
+          <Row style={{ gap: 0, marginRight: -space.sm }}>{headerRight}</Row>
         </Row>
         {!online && (
           <View style={[column, { paddingBottom: space.sm }]}>

@@ -10,13 +10,15 @@ interface Props<Value> {
   /** An option with an icon shows only that. */
   options: { value: Value; label: string; icon?: IconName }[];
   value: Value;
-  onChange(value: Value): void;
+  disabled?: boolean;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segmented<Value extends string | number>({
   label,
   options,
   value,
+  disabled,
   onChange,
 }: Props<Value>): ReactNode {
   const colors = useColors();
@@ -36,6 +38,7 @@ export function Segmented<Value extends string | number>({
             role="radio"
             aria-checked={chosen}
             label={option.label}
+            disabled={disabled}
             onPress={() => onChange(option.value)}
             style={[
               {

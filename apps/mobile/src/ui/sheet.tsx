@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOnline } from '../api';
 import { useCommonText } from '../i18n';
 import { Button, type ButtonProps, IconButton } from './buttons';
 import { Row, Stack } from './layout';
@@ -10,11 +11,13 @@ import { COLUMN_WIDTH, radius, space, useColors } from './theme';
 interface Props {
   title: string;
   onClose(): void;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A dialog at the bottom of the screen. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: Props): ReactNode {
+export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const colors = useColors();
   const t = useCommonText();
   const { bottom } = useSafeAreaInsets();
@@ -46,6 +49,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.md }}>
             {children}
           </ScrollView>
+          {footer}
         </Stack>
       </KeyboardAvoidingView>
     </Modal>
@@ -56,17 +60,28 @@ interface ConfirmProps {
   question: string;
   consequence: string;
   action: Pick<ButtonProps, 'label' | 'variant'>;
+  /** For what changes only this device. */
+  worksOffline?: boolean;
   onConfirm(): void;
   onClose(): void;
 }
 
-export function Confirm({ question, consequence, action, onConfirm, onClose }: ConfirmProps): ReactNode {
+export function Confirm({
+  question,
+  consequence,
+  action,
+  worksOffline,
+  onConfirm,
+  onClose,
+}: ConfirmProps): ReactNode {
+  const online = useOnline() || worksOffline;
   const t = useCommonText();
   return (
     <Sheet title={question} onClose={onClose}>
       <Text color="muted">{consequence}</Text>
       <Button
         {...action}
+        disabled={!online}
         onPress={() => {
           onClose();
           onConfirm();

@@ -21,3 +21,11 @@ export function Text({ size = 'body', color = 'text', bold, style, ...rest }: Pr
     />
   );
 }
+
+export function Heading({ children }: { children: string }): ReactNode {
+  return (
+    <Text role="heading" aria-level={2} size="heading">
+      {children}
+    </Text>
+  );
+}

@@ -11,18 +11,18 @@ export interface ChatService {
   /** Sending again under the same key adds no second message. */
   send(threadId: string, text: string, key: string): Promise<Message>;
   markRead(threadId: string, upTo: number): Promise<unknown>;
-  countUnread(): Promise<number>;
 }
 
-export const ChatContext = createContext<ChatService>({
+export const serverChat: ChatService = {
   listThreads: (cursor) => call(chatApi.threads, { query: { cursor } }),
   getThread: (id) => call(chatApi.thread, { params: { id } }),
   listMessages: (id, query) => call(chatApi.messages, { params: { id }, query }),
   send: (id, text, idempotencyKey) =>
     call(chatApi.send, { params: { id }, body: { text } }, { idempotencyKey }),
   markRead: (id, upTo) => call(chatApi.markRead, { params: { id }, body: { upTo } }),
-  countUnread: async () => (await call(chatApi.unread, {})).messages,
-});
+};
+
+export const ChatContext = createContext(serverChat);
 
 export const POLL_MS = 3000;
 export const LIST_POLL_MS = 10_000;

@@ -1,10 +1,11 @@
 import { messageInput, messageLimits } from '@free-goods/domain/chat';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, use, useRef, useState } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
-import { isPassing, newId, queryClient, useOnline } from '../../api';
+import { isPassing, newId, queryClient, refreshAfterThreadNews, useOnline } from '../../api';
 import { useErrorText, useFieldText } from '../../i18n';
 import { FieldError, IconButton, Input, Row, useColors } from '../../ui';
+import type { Stored } from '../session';
 import { ChatContext } from './chat-service';
 import { useText } from './texts';
 
@@ -18,14 +19,18 @@ export interface Outgoing {
 
 export const sendingKey = (threadId: string): string[] => ['sending', threadId];
 
-export function Composer({ threadId }: { threadId: string }): ReactNode {
+export function Composer({ threadId, draft }: { threadId: string; draft?: Stored<string> }): ReactNode {
   const t = useText();
   const errorText = useErrorText();
   const fieldText = useFieldText();
   const chat = use(ChatContext);
   const online = useOnline();
   const { actionSoft } = useColors();
-  const [text, setText] = useState('');
+  // Undefined until the draft has been read, so that it is not overwritten first.
+  const [typed, setText] = useState<string>();
+  const text = typed ?? '';
+  useEffect(() => void draft?.read().then((kept) => setText((since) => since ?? kept)), [draft]);
+  useEffect(() => void (typed !== undefined && draft?.write(typed || undefined)), [draft, typed]);
   // A text that failed keeps its key, because it may have arrived all the same.
   const failedKeys = useRef(new Map<string, string>()).current;
 
@@ -37,7 +42,8 @@ export function Composer({ threadId }: { threadId: string }): ReactNode {
       failedKeys.delete(message.text);
       return queryClient.invalidateQueries({ queryKey: ['threads', 'messages', threadId] });
     },
-    onError: (_, message) => {
+    onError: (error, message) => {
+      if (!isPassing(error)) refreshAfterThreadNews();
       failedKeys.set(message.text, message.key);
       setText((typedSince) => [message.text, typedSince].filter(Boolean).join('\n'));
     },

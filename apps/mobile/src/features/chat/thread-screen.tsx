@@ -1,86 +1,23 @@
-import type { Message, Thread } from '@free-goods/domain/chat';
-import { FlashList } from '@shopify/flash-list';
-import { useMutationState, useQuery } from '@tanstack/react-query';
-import { type ComponentType, type ReactNode, use } from 'react';
-import { isPassing } from '../../api';
+import type { Thread } from '@free-goods/domain/chat';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { type ComponentType, type ReactNode, use, useMemo } from 'react';
+import { followsThreads, isPassing } from '../../api';
 import { useFormat } from '../../i18n';
-import { Button, Loading, Screen, space } from '../../ui';
-import { Bubble, QuietLine } from './bubble';
+import { Loading, Screen, Text } from '../../ui';
+import { PushOffer } from '../notifications';
+import { ReportButton } from '../safety';
+import { storedFor, useUserId } from '../session';
 import { ChatContext } from './chat-service';
-import { Composer, type Outgoing, sendingKey } from './composer';
-import { useMessageText } from './message-text';
+import { Composer } from './composer';
+import { Conversation } from './conversation';
+import { PickupCard } from './pickup-card';
+import { QuickReplies } from './quick-replies';
 import { useText } from './texts';
 import { UnreadButton } from './unread-button';
-import { useMessages } from './use-messages';
 
-function Line({
-  message,
-  previous,
-  other,
-}: {
-  message: Message;
-  previous?: Message;
-  other: Thread['other'];
-}): ReactNode {
-  const format = useFormat();
-  const text = useMessageText()(message, other);
-  const day = format.day(message.sentAt);
-  return (
-    <>
-      {(!previous || format.day(previous.sentAt) !== day) && <QuietLine bold text={day} />}
-      {message.kind === 'text' ? (
-        <Bubble text={text} note={format.time(message.sentAt)} own={message.senderId !== other.id} />
-      ) : (
-        <QuietLine text={text} />
-      )}
-    </>
-  );
-}
-
-function Conversation({ thread: { id, other } }: { thread: Thread }): ReactNode {
-  const t = useText();
-  const { query, earlier } = useMessages(id);
-  const messages = query.data ?? [];
-  const outgoing = useMutationState({
-    filters: { mutationKey: sendingKey(id), status: 'pending' },
-    select: ({ state }) => state.variables as Outgoing,
-  });
-  const rows = [...messages, ...outgoing];
-  return (
-    <>
-      <Loading query={query} skeleton={[48, 48]} errorMessage={t('unavailable')} />
-      {query.data && (
-        <FlashList
-          data={rows}
-          keyExtractor={(row) => ('seq' in row ? row.id : row.key)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{
-            startRenderingFromBottom: true,
-            autoscrollToBottomThreshold: 0.5,
-          }}
-          renderItem={({ item, index }) =>
-            'seq' in item ? (
-              <Line message={item} previous={messages[index - 1]} other={other} />
-            ) : (
-              <Bubble own text={item.text} note={t('sending')} />
-            )
-          }
-          ListHeaderComponent={
-            (messages[0]?.seq ?? 1) > 1 ? (
-              <Button
-                variant="plain"
-                label={t('earlier')}
-                busy={earlier.isPending}
-                onPress={() => earlier.mutate()}
-                style={{ marginBottom: space.md }}
-              />
-            ) : null
-          }
-        />
-      )}
-    </>
-  );
-}
+/** Time alone changes what a thread offers: a proposal passes, or a taker has been quiet for long. */
+const POLL_MS = 60_000;
 
 interface Props {
   id: string;
@@ -90,28 +27,50 @@ interface Props {
 
 export function ThreadScreen({ id, SubjectCard }: Props): ReactNode {
   const t = useText();
+  const format = useFormat();
   const chat = use(ChatContext);
-  const query = useQuery({ queryKey: ['threads', 'one', id], queryFn: () => chat.getThread(id) });
+  const userId = useUserId();
+  const draft = useMemo(() => storedFor<string>(userId, `message/${id}`), [userId, id]);
+  const query = useQuery({
+    queryKey: ['threads', 'one', id],
+    queryFn: () => chat.getThread(id),
+    ...followsThreads,
+    refetchInterval: POLL_MS,
+    subscribed: useIsFocused(),
+  });
   const thread = query.data;
-  return (
-    <Screen
-      fixed
-      title={thread?.other.displayName ?? t('messages')}
-      headerRight={<UnreadButton />}
-      footer={thread && <Composer threadId={id} />}
-    >
-      {thread ? (
-        <>
-          <SubjectCard thread={thread} />
-          <Conversation thread={thread} />
-        </>
-      ) : (
+  if (!thread)
+    return (
+      <Screen title={t('messages')}>
         <Loading
           query={query}
           skeleton={[90, 48, 48]}
           errorMessage={isPassing(query.error) ? t('unavailable') : undefined}
         />
-      )}
+      </Screen>
+    );
+
+  const links = (
+    <>
+      <ReportButton kind="user" refId={thread.other.id} author={thread.other} />
+      <UnreadButton />
+    </>
+  );
+  const footer = thread.actions.includes('write') ? (
+    <>
+      <QuickReplies thread={thread} />
+      <Composer threadId={id} draft={draft} />
+    </>
+  ) : (
+    <Text color="muted" style={{ textAlign: 'center' }}>
+      {t('readOnly')}
+    </Text>
+  );
+  return (
+    <Screen fixed title={format.name(thread.other)} headerRight={links} footer={footer}>
+      <SubjectCard thread={thread} />
+      {thread.pickup ? <PickupCard thread={thread} pickup={thread.pickup} /> : <PushOffer />}
+      <Conversation thread={thread} />
     </Screen>
   );
 }

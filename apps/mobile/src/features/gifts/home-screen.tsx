@@ -5,7 +5,9 @@ import { useOnline } from '../../api';
 import { useCommonText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, IconButton, Notice, radius, Screen, Skeleton, space, Text } from '../../ui';
+import { BadgeButton } from '../badges';
 import { UnreadButton } from '../chat';
+import { NotificationsButton } from '../notifications';
 import { PlacePicker, usePlace } from '../places';
 import { useBrowse } from './browse-store';
 import { GiftGrid, GRID_WIDTH } from './gift-grid';
@@ -26,7 +28,13 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
     <>
       <IconButton icon="campaign" label={t('campaigns')} onPress={() => navigation.navigate('Campaigns')} />
       <UnreadButton />
-      <IconButton icon="user" label={t('profile')} onPress={() => navigation.navigate('Profile')} />
+      <NotificationsButton />
+      <BadgeButton
+        counts="reports"
+        icon="user"
+        label={t('profile')}
+        onPress={() => navigation.navigate('Profile')}
+      />
     </>
   );
   return (

@@ -1,49 +1,104 @@
-import type { Language } from '@free-goods/domain/accounts';
-import { useMutation } from '@tanstack/react-query';
+import type { Language, User } from '@free-goods/domain/accounts';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useState } from 'react';
-import { useErrorText } from '../../i18n';
-import { Button, Card, Confirm, FieldError, Screen, Stack, Text } from '../../ui';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useOnline } from '../../api';
+import { useRecordText } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { Card, Failure, Heading, MenuRow, Row, radius, Screen, Stack, Text, useColors } from '../../ui';
+import { useUnread } from '../badges';
 import { OwnCampaigns } from '../campaigns';
 import { UnreadButton } from '../chat';
+import { useModerationText } from '../moderation';
+import { NotificationSwitches } from '../notifications';
+import { BlockedPeople, useSafetyText } from '../safety';
 import { LanguagePicker, session } from '../session';
+import { AccountDetails } from './account-details';
+import { DataRights } from './data-rights';
 import { OwnGifts, OwnReservations } from './own-gifts';
 import { useText } from './texts';
 
-export const ProfileScreen = observer(function ProfileScreen(): ReactNode {
+const AVATAR_SIDE = 56;
+
+function Identity({ user: { displayName, record } }: { user: User }): ReactNode {
+  const recordText = useRecordText();
+  const { actionSoft } = useColors();
+  const language = useMutation({ mutationFn: (language: Language) => session.change({ language }) });
+  return (
+    <Card>
+      <Row gap="md">
+        <View
+          aria-hidden
+          style={{
+            width: AVATAR_SIDE,
+            height: AVATAR_SIDE,
+            borderRadius: radius.pill,
+            backgroundColor: actionSoft,
+            alignItems: 'center',
+            justifyContent: 'center',
+          }}
+        >
+          <Text size="title" color="onActionSoft" allowFontScaling={false}>
+            {Array.from(displayName)[0]?.toUpperCase()}
+          </Text>
+        </View>
+        <Stack style={{ flex: 1, gap: 0 }}>
+          <Text size="heading">{displayName}</Text>
+          {/* A user stored by an earlier release has no record until the server has answered. */}
+          <Text size="small" color="muted">
+            {record && recordText(record)}
+          </Text>
+        </Stack>
+      </Row>
+      <LanguagePicker disabled={!useOnline()} onChange={language.mutate} />
+      <Failure error={language.error} />
+    </Card>
+  );
+}
+
+export const ProfileScreen = observer(function ProfileScreen({
+  navigation,
+}: ScreenProps<'Profile'>): ReactNode {
   const t = useText();
-  const errorText = useErrorText();
-  const [asking, setAsking] = useState(false);
-  const language = useMutation({ mutationFn: (chosen: Language) => session.changeLanguage(chosen) });
-  const signOut = useMutation({ mutationFn: () => session.signOut() });
+  const safetyText = useSafetyText();
+  const moderationText = useModerationText();
+  const { reports } = useUnread();
+  useQuery({ queryKey: ['me'], queryFn: () => session.reload(), subscribed: useIsFocused() });
+  const { user } = session;
+  if (!user) return null;
   return (
     <Screen title={t('profile')} headerRight={<UnreadButton />}>
-      <Card>
-        <Stack gap="xs">
-          <Text size="title">{session.user?.displayName}</Text>
-          <Text color="muted">{session.user?.email}</Text>
-        </Stack>
-        <LanguagePicker onChange={language.mutate} />
-        <FieldError message={language.error ? errorText(language.error) : undefined} />
-        <Button
-          variant="plain"
-          label={t('signOut')}
-          busy={signOut.isPending}
-          onPress={() => setAsking(true)}
-        />
-      </Card>
+      <Identity user={user} />
+      {user.role === 'moderator' && (
+        <Card>
+          <MenuRow
+            icon="shield"
+            label={moderationText('moderation')}
+            count={reports}
+            onPress={() => navigation.navigate('Moderation')}
+          />
+        </Card>
+      )}
       <OwnReservations />
       <OwnGifts />
       <OwnCampaigns />
-      {asking && (
-        <Confirm
-          question={t('signOutQuestion')}
-          consequence={t('signOutConsequence')}
-          action={{ label: t('signOut') }}
-          onConfirm={signOut.mutate}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      <NotificationSwitches user={user} />
+      <BlockedPeople />
+      <Stack>
+        <Heading>{t('account')}</Heading>
+        <AccountDetails user={user} />
+        <Card gap="xs">
+          <MenuRow icon="document" label={t('legal')} onPress={() => navigation.navigate('Legal')} />
+          <MenuRow
+            icon="shield"
+            label={safetyText('decisions')}
+            onPress={() => navigation.navigate('Decisions')}
+          />
+        </Card>
+        <DataRights />
+      </Stack>
     </Screen>
   );
 });

@@ -5,13 +5,15 @@ import {
   type SignUpInput,
   type User,
 } from '@free-goods/domain/accounts';
-import { ApiError, call, codeOf, type TokenSource } from '../../api';
+import { ApiError, call, type TokenSource } from '../../api';
 import { tokenVault } from '../../platform/token-vault';
 
 export interface AuthService extends TokenSource {
   signUp(input: SignUpInput): Promise<User>;
   signIn(input: SignInInput): Promise<User>;
   signOut(): Promise<void>;
+  /** Drops the tokens without telling the server. */
+  forget(): Promise<void>;
 }
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
@@ -20,7 +22,7 @@ interface Holder {
   /** Whose sign-in the app is showing. */
   userId(): string | undefined;
   onRenewed(user: User): void;
-  onExpired(): void;
+  onEnded(isAccountDeleted: boolean): void;
 }
 
 export function createAuthService(holder: Holder): AuthService {
@@ -34,17 +36,18 @@ export function createAuthService(holder: Holder): AuthService {
     return user;
   }
 
-  async function renew(): Promise<string> {
+  async function renew(userId: string): Promise<string> {
     try {
       const credentials = await call(accountApi.refresh, {
-        body: { refreshIn, refreshToken: await tokenVault.read() },
+        body: { refreshIn, userId, refreshToken: await tokenVault.read() },
       });
       // Tabs share one cookie, so it may be someone else's by now.
       if (credentials.user.id !== holder.userId()) throw new ApiError('UNAUTHORIZED');
       holder.onRenewed(await keep(credentials));
       return credentials.token;
     } catch (error) {
-      if (codeOf(error) === 'UNAUTHORIZED') holder.onExpired();
+      const isOver = error instanceof ApiError && error.code === 'UNAUTHORIZED';
+      if (isOver && userId === holder.userId()) holder.onEnded(error.data?.accountDeleted === true);
       throw error;
     } finally {
       renewal = undefined;
@@ -57,13 +60,17 @@ export function createAuthService(holder: Holder): AuthService {
     async signOut() {
       // The device forgets the sign-in even where the server can't be told.
       await call(accountApi.signOut, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+    },
+    async forget() {
       accessToken = undefined;
       await tokenVault.write(undefined);
     },
     async getToken(refused) {
+      const userId = holder.userId();
+      if (!userId) throw new ApiError('UNAUTHORIZED');
       if (accessToken && accessToken !== refused) return accessToken;
       // Requests that meet an expired token together share one renewal.
-      renewal ??= renew();
+      renewal ??= renew(userId);
       return renewal;
     },
   };

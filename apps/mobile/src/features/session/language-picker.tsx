@@ -9,7 +9,7 @@ const options: { value: Language; label: string }[] = [
   { value: 'de', label: 'Deutsch' },
 ];
 
-export function LanguagePicker({ onChange }: { onChange(language: Language): void }): ReactNode {
+export function LanguagePicker(props: { disabled?: boolean; onChange(language: Language): void }): ReactNode {
   const t = useCommonText();
-  return <Segmented label={t('language')} options={options} value={useLanguage()} onChange={onChange} />;
+  return <Segmented label={t('language')} options={options} value={useLanguage()} {...props} />;
 }

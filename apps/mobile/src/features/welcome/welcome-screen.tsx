@@ -1,113 +1,97 @@
-import { accountLimits, signInInput, signUpInput } from '@free-goods/domain/accounts';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
+import { signInInput, signUpInput } from '@free-goods/domain/accounts';
+import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { codeOf, isPassing } from '../../api';
-import { setLanguage, useCommonText, useErrorText, useFieldText, useLanguage } from '../../i18n';
-import {
-  Button,
-  IconButton,
-  Illustration,
-  Notice,
-  Screen,
-  Segmented,
-  Text,
-  TextField,
-  type TextFieldProps,
-} from '../../ui';
-import { LanguagePicker, session } from '../session';
+import { canChooseServer, isPassing } from '../../api';
+import { setLanguage, useCommonText, useLanguage } from '../../i18n';
+import type { ScreenProps } from '../../navigation/routes';
+import { Card, Form, Illustration, Link, MenuRow, Row, Screen, Segmented, Sheet, Text } from '../../ui';
+import { LanguagePicker, session, useAccountFields } from '../session';
+import { ServerForm } from './server-form';
 import { useText } from './texts';
 
-const schemas = {
-  signIn: signInInput.extend({ displayName: z.string() }),
-  signUp: signUpInput.omit({ language: true }),
-};
+const newAccount = signUpInput.omit({ language: true });
 
-type Values = z.output<typeof schemas.signUp>;
+function Entry(): ReactNode {
+  const t = useText();
+  const language = useLanguage();
+  const { email, password, newPassword, displayName } = useAccountFields();
+  const [mode, setMode] = useState<'signIn' | 'signUp'>('signIn');
+  const shared = {
+    action: { label: t(mode) },
+    worksOffline: true,
+    failureText: (error: unknown) => (isPassing(error) ? t('unreachable') : undefined),
+  };
+  // Both forms stand in one place, so what was typed stays when the mode changes.
+  return (
+    <>
+      <Segmented
+        label={t('account')}
+        value={mode}
+        options={(['signIn', 'signUp'] as const).map((value) => ({ value, label: t(value) }))}
+        onChange={setMode}
+      />
+      {mode === 'signIn' ? (
+        <Form
+          {...shared}
+          schema={signInInput}
+          fields={{ email, password }}
+          send={(input) => session.signIn(input)}
+        />
+      ) : (
+        <Form
+          {...shared}
+          schema={newAccount}
+          fields={{ email, password: { ...newPassword, label: password.label }, displayName }}
+          send={(input) => session.signUp({ ...input, language })}
+        >
+          <Text size="small" color="muted">
+            {t('terms')}
+          </Text>
+        </Form>
+      )}
+    </>
+  );
+}
 
-export function WelcomeScreen(): ReactNode {
+export const WelcomeScreen = observer(function WelcomeScreen({
+  navigation,
+}: ScreenProps<'Welcome'>): ReactNode {
   const t = useText();
   const common = useCommonText();
-  const errorText = useErrorText();
-  const fieldText = useFieldText();
-  const language = useLanguage();
-  const [mode, setMode] = useState<keyof typeof schemas>('signIn');
-  const [showsPassword, setShowsPassword] = useState(false);
-  const form = useForm<Values>({
-    resolver: zodResolver(schemas[mode]),
-    defaultValues: { email: '', password: '', displayName: '' },
-  });
-  const entry = useMutation({
-    mutationFn: ({ displayName, ...values }: Values) =>
-      mode === 'signUp' ? session.signUp({ ...values, displayName, language }) : session.signIn(values),
-  });
-  const submit = form.handleSubmit((values) => entry.mutate(values));
-  const failure = entry.error && (isPassing(entry.error) ? t('unreachable') : errorText(entry.error));
-  const emailFailure = codeOf(entry.error) === 'EMAIL_IN_USE' ? errorText(entry.error) : undefined;
-
-  const field = (name: keyof Values, props: Partial<TextFieldProps>): ReactNode => (
-    <Controller
-      control={form.control}
-      name={name}
-      render={({ field: { ref, value, onChange }, fieldState }) => (
-        <TextField
-          {...props}
-          ref={ref}
-          label={t(name)}
-          value={value}
-          onChangeText={onChange}
-          onSubmitEditing={submit}
-          autoCorrect={false}
-          error={fieldText(fieldState.error?.message, accountLimits[name]) ?? props.error}
-        />
-      )}
-    />
-  );
-
+  const [choosing, setChoosing] = useState(false);
   return (
     <Screen root title={common('appName')} width={480}>
       <Illustration />
       <Text size="heading" style={{ textAlign: 'center' }}>
         {t('purpose')}
       </Text>
-      <Segmented
-        label={t('account')}
-        value={mode}
-        options={[
-          { value: 'signIn', label: t('signIn') },
-          { value: 'signUp', label: t('signUp') },
-        ]}
-        onChange={(next) => {
-          setMode(next);
-          form.clearErrors();
-          entry.reset();
-        }}
-      />
-      {field('email', {
-        inputMode: 'email',
-        autoComplete: 'email',
-        autoCapitalize: 'none',
-        error: emailFailure,
-      })}
-      {field('password', {
-        secureTextEntry: !showsPassword,
-        autoCapitalize: 'none',
-        autoComplete: mode === 'signUp' ? 'new-password' : 'current-password',
-        hint: mode === 'signUp' ? t('passwordHint', accountLimits.password) : undefined,
-        accessory: (
-          <IconButton
-            icon={showsPassword ? 'eyeOff' : 'eye'}
-            label={t(showsPassword ? 'hide' : 'show')}
-            onPress={() => setShowsPassword(!showsPassword)}
-          />
-        ),
-      })}
-      {mode === 'signUp' && field('displayName', { autoComplete: 'nickname', hint: t('displayNameHint') })}
-      {failure && !emailFailure ? <Notice tone="danger" message={failure} /> : null}
-      <Button label={t(mode)} busy={entry.isPending} onPress={submit} />
+      {session.server ? (
+        <>
+          <Entry />
+          <Row wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
+            <Link label={t('forgot')} onPress={() => navigation.navigate('Forgot')} />
+            <Link label={t('legal')} onPress={() => navigation.navigate('Legal')} />
+          </Row>
+          {canChooseServer && (
+            <Card>
+              <MenuRow
+                icon="pin"
+                label={t('server')}
+                detail={session.server}
+                onPress={() => setChoosing(true)}
+              />
+            </Card>
+          )}
+        </>
+      ) : (
+        <ServerForm />
+      )}
       <LanguagePicker onChange={setLanguage} />
+      {choosing && (
+        <Sheet title={t('server')} onClose={() => setChoosing(false)}>
+          <ServerForm onDone={() => setChoosing(false)} />
+        </Sheet>
+      )}
     </Screen>
   );
-}
+});

@@ -8,6 +8,10 @@ const localUser: User = {
   language: 'en',
   role: 'member',
   suspended: false,
+  emailConfirmed: false,
+  notifyByPush: true,
+  notifyByMail: true,
+  record: { memberSince: '2027-01-01T00:00:00.000Z', given: 0, collected: 0 },
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 
@@ -16,5 +20,6 @@ export const localAuthService: AuthService = {
   signUp: async () => localUser,
   signIn: async () => localUser,
   signOut: async () => undefined,
+  forget: async () => undefined,
   getToken: async () => 'local-token',
 };

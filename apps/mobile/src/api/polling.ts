@@ -1,0 +1,13 @@
+/** With a live socket, a poll is only a safety net. */
+const LIVE_POLL_MS = 30_000;
+
+let isLive = false;
+
+export function setLive(live: boolean): void {
+  isLive = live;
+}
+
+/** A query's `refetchInterval`. */
+export function pollEvery(milliseconds: number, whileLive = LIVE_POLL_MS): () => number {
+  return () => (isLive ? whileLive : milliseconds);
+}

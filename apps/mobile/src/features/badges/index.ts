@@ -1,0 +1,1 @@
+export { BadgeButton, useUnread } from './badge-button';

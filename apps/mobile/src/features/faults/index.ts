@@ -1,0 +1,2 @@
+export { CrashBoundary } from './crash-boundary';
+export { useErrorReports } from './error-reports';

@@ -1,0 +1,2 @@
+export { ModerationScreen } from './moderation-screen';
+export { useModerationText } from './texts';

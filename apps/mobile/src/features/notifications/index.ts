@@ -1,0 +1,3 @@
+export { NotificationsButton, NotificationsScreen } from './inbox';
+export { PushOffer, usePushes } from './pushes';
+export { NotificationSwitches } from './switches';

@@ -1,0 +1,1 @@
+export { useOpenHandoversKept } from './open-handovers';

@@ -1,0 +1,57 @@
+import type { PushTarget } from '@free-goods/domain/notifications';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+export type PushPermission = 'granted' | 'askable' | 'refused' | 'unsupported';
+
+export interface Push {
+  permission(): Promise<PushPermission>;
+  ask(): Promise<void>;
+  /** Needs the permission. */
+  subscribe(webPushKey: () => Promise<string>): Promise<PushTarget>;
+  unsubscribe(): Promise<void>;
+  /** Hears of each tap on a notification, with its screen's path. Returns the function that stops that. */
+  onOpen(listener: (path: string) => void): () => void;
+}
+
+/** Android only asks for the permission once a channel exists. */
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS === 'android')
+    await Notifications.setNotificationChannelAsync('default', {
+      name: 'Free Goods',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+}
+
+// No handler is set, so the open app shows no banner: its badges say the same.
+export const push: Push = {
+  async permission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'askable' : 'refused';
+  },
+  async ask() {
+    await ensureChannel();
+    await Notifications.requestPermissionsAsync();
+  },
+  async subscribe() {
+    await ensureChannel();
+    return { expoToken: (await Notifications.getExpoPushTokenAsync()).data };
+  },
+  async unsubscribe() {
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
+  onOpen(listener) {
+    const open = (response: Notifications.NotificationResponse | null): void => {
+      const path = response?.notification.request.content.data?.path;
+      if (typeof path !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(path);
+    };
+    // The tap that started the app came before anyone listened.
+    open(Notifications.getLastNotificationResponse());
+    const taps = Notifications.addNotificationResponseReceivedListener(open);
+    return () => taps.remove();
+  },
+};
