@@ -11,6 +11,8 @@ export interface MapMarker {
   content: ReactElement;
   /** A label lies under the other markers. */
   isLabel?: boolean;
+  /** What pressing `content` does. Android needs it here too, as a button in a marker misses most taps there. */
+  onPress?(): void;
   /** Makes the marker draggable. */
   onDragEnd?(point: Point): void;
 }

@@ -8,8 +8,29 @@ export interface TokenVault {
 
 const NAME = 'refreshToken';
 
+// A renewal can end after the screen has locked. And a backup must not carry the sign-in to another phone.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** Set while the keystore refuses the latest token. The sign-in then lasts until the app is closed. */
+let unsaved: { token: string | undefined } | undefined;
+
+const erase = (): Promise<void> => SecureStore.deleteItemAsync(NAME, OPTIONS);
+
 export const tokenVault: TokenVault = {
   refreshIn: 'body',
-  read: async () => (await SecureStore.getItemAsync(NAME)) ?? undefined,
-  write: (token) => (token ? SecureStore.setItemAsync(NAME, token) : SecureStore.deleteItemAsync(NAME)),
+  async read() {
+    if (unsaved) return unsaved.token;
+    // What the keystore can't decrypt is lost for good, and signing in again replaces it.
+    return (await SecureStore.getItemAsync(NAME, OPTIONS).catch(() => null)) ?? undefined;
+  },
+  async write(token) {
+    try {
+      await (token ? SecureStore.setItemAsync(NAME, token, OPTIONS) : erase());
+      unsaved = undefined;
+    } catch {
+      unsaved = { token };
+      // The token before it is spent, or someone else's.
+      await erase().catch(() => undefined);
+    }
+  },
 };

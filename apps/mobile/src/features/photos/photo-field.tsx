@@ -1,62 +1,36 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
-import * as Picker from 'expo-image-picker';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { ApiError, newId, photoUrl } from '../../api';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { AccessibilityInfo, Linking, useWindowDimensions, View } from 'react-native';
+import { ApiError, newId } from '../../api';
 import { useErrorText } from '../../i18n';
 import { photoFiles } from '../../platform/photo-files';
-import { Button, FieldError, IconButton, Row, radius, Stack, space, Tag, Text, useColors } from '../../ui';
+import {
+  choosePhotos,
+  interruptedPick,
+  type Picked,
+  type PickedPhoto,
+  type PickProblem,
+  takePhoto,
+} from '../../platform/photo-picker';
+import { Button, COLUMN_WIDTH, FieldError, Notice, Row, Stack, space, Text } from '../../ui';
+import { type DraftPhoto, PhotoTile } from './photo-tile';
 import { useText } from './texts';
 
-const TILE_SIDE = 108;
+type Problem = PickProblem | 'tooMany' | 'noPhoto';
 
-/** `file` names a photo on this device, and `key` the same on the server. It has one or both. */
-export interface DraftPhoto {
-  file?: string;
-  key?: string;
-}
-
-interface TileProps {
-  photo: DraftPhoto;
-  number: number;
-  sending: boolean;
-  onRemove(): void;
-}
-
-function Tile({ photo: { file, key = '' }, number, sending, onRemove }: TileProps): ReactNode {
+function ProblemNote({ problem, max }: { problem: Problem; max: number }): ReactNode {
   const t = useText();
-  const colors = useColors();
-  const preview = useQuery({
-    queryKey: ['preview', file ?? key],
-    queryFn: () => (file ? photoFiles.previewUri(file) : photoUrl(key, 'thumb')),
-    networkMode: 'always',
-  });
-  return (
-    <View
-      style={{
-        width: TILE_SIDE,
-        height: TILE_SIDE,
-        borderRadius: radius.control,
-        overflow: 'hidden',
-        backgroundColor: colors.sunken,
-      }}
-    >
-      <Image alt="" source={preview.data} style={{ flex: 1 }} />
-      {sending ? (
-        <View style={{ position: 'absolute', left: space.xs, bottom: space.xs }}>
-          <Tag tone={key ? 'action' : 'wait'} label={t(key ? 'uploaded' : 'uploading')} />
-        </View>
-      ) : (
-        <IconButton
-          icon="close"
-          label={t('remove', { number })}
-          onPress={onRemove}
-          style={{ position: 'absolute', top: 2, right: 2, backgroundColor: colors.card }}
-        />
-      )}
-    </View>
-  );
+  const errorText = useErrorText();
+  if (problem === 'blocked')
+    return (
+      <Notice
+        tone="danger"
+        message={t('blocked')}
+        action={{ label: t('openSettings'), onPress: () => Linking.openSettings() }}
+      />
+    );
+  if (problem === 'unreadable') return <FieldError message={errorText(new ApiError('PHOTO_UNREADABLE'))} />;
+  return <FieldError message={problem === 'tooMany' ? t(problem, { max }) : t(problem)} />;
 }
 
 interface Props {
@@ -72,65 +46,80 @@ export const ADDING_PHOTOS = ['adding photos'];
 
 export function PhotoField({ label, max, photos, onChange, missing, sending }: Props): ReactNode {
   const t = useText();
-  const errorText = useErrorText();
-  const [problem, setProblem] = useState<string>();
-  const room = max - photos.length;
-  const unreadable = errorText(new ApiError('PHOTO_UNREADABLE'));
+  const tileWidth = useWindowDimensions().width < COLUMN_WIDTH ? '50%' : '25%';
+  const [problem, setProblem] = useState<Problem>();
+  const [lastMove, setLastMove] = useState<string>();
+  const total = photos.length;
+  const room = max - total;
 
   const adding = useMutation({
     mutationKey: ADDING_PHOTOS,
-    async mutationFn(assets: Picker.ImagePickerAsset[]) {
-      // A browser's picker takes no limit.
-      if (assets.length > room) setProblem(t('tooMany', { max }));
+    async mutationFn(picked: PickedPhoto[]) {
+      if (picked.length > room) setProblem('tooMany');
       const added: DraftPhoto[] = [];
-      for (const asset of assets.slice(0, room)) {
+      for (const photo of picked.slice(0, room)) {
         const file = `${newId()}.jpg`;
-        await photoFiles.keep(file, asset).then(
+        await photoFiles.keep(file, photo).then(
           () => added.push({ file }),
-          () => setProblem(unreadable),
+          () => setProblem('unreadable'),
         );
       }
-      onChange([...photos, ...added]);
+      setLastMove(undefined);
+      if (added.length > 0) onChange([...photos, ...added]);
     },
   });
 
-  const pick = async (source: 'camera' | 'library'): Promise<void> => {
-    setProblem(undefined);
-    try {
-      if (source === 'camera' && !(await Picker.requestCameraPermissionsAsync()).granted)
-        return setProblem(t('noCamera'));
-      const { assets } = await (source === 'camera'
-        ? Picker.launchCameraAsync()
-        : Picker.launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: room }));
-      if (assets) adding.mutate(assets);
-    } catch {
-      setProblem(source === 'camera' ? t('noCamera') : unreadable);
-    }
+  const receive = (picked: Picked): void => {
+    setProblem(picked.problem);
+    if (picked.photos.length > 0) adding.mutate(picked.photos);
   };
+  const receiveInterrupted = useEffectEvent(receive);
+  useEffect(() => void interruptedPick().then(receiveInterrupted), []);
 
   const remove = (photo: DraftPhoto): void => {
     setProblem(undefined);
+    setLastMove(undefined);
     onChange(photos.filter((other) => other !== photo));
     if (photo.file) void photoFiles.remove(photo.file);
   };
 
+  const move = (photo: DraftPhoto, to: number): void => {
+    const others = photos.filter((other) => other !== photo);
+    onChange([...others.slice(0, to), photo, ...others.slice(to)]);
+    const news = to === 0 ? t('movedToCover') : t('moved', { number: to + 1, total });
+    setLastMove(news);
+    // A browser reads the status line out by itself. A phone has to be told.
+    AccessibilityInfo.announceForAccessibility(news);
+  };
+
+  const shownProblem = problem ?? (missing ? 'noPhoto' : undefined);
   return (
     <Stack gap="sm">
       <Text size="small" bold>
         {label}
       </Text>
-      {photos.length > 0 && (
-        <Row wrap>
+      {total > 0 && (
+        <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs }}>
           {photos.map((photo, index) => (
-            <Tile
-              key={photo.file ?? photo.key}
-              photo={photo}
-              number={index + 1}
-              sending={sending}
-              onRemove={() => adding.isPending || remove(photo)}
-            />
+            <View key={photo.file ?? photo.key} style={{ width: tileWidth, padding: space.xs }}>
+              <PhotoTile
+                photo={photo}
+                number={index + 1}
+                total={total}
+                isCover={index === 0 && max > 1}
+                sending={sending}
+                disabled={adding.isPending}
+                onMove={(step) => move(photo, index + step)}
+                onRemove={() => remove(photo)}
+              />
+            </View>
           ))}
-        </Row>
+        </View>
+      )}
+      {total > 1 && (
+        <Text role="status" size="caption" color="muted">
+          {lastMove ?? t('order')}
+        </Text>
       )}
       {room > 0 && (
         <Row wrap>
@@ -139,7 +128,7 @@ export function PhotoField({ label, max, photos, onChange, missing, sending }: P
             icon="camera"
             label={t('camera')}
             disabled={sending || adding.isPending}
-            onPress={() => pick('camera')}
+            onPress={() => takePhoto().then(receive)}
             style={{ flexGrow: 1 }}
           />
           <Button
@@ -148,12 +137,12 @@ export function PhotoField({ label, max, photos, onChange, missing, sending }: P
             label={t('library')}
             disabled={sending}
             busy={adding.isPending}
-            onPress={() => pick('library')}
+            onPress={() => choosePhotos(room).then(receive)}
             style={{ flexGrow: 1 }}
           />
         </Row>
       )}
-      <FieldError message={problem ?? (missing ? t('noPhoto') : undefined)} />
+      {shownProblem && <ProblemNote problem={shownProblem} max={max} />}
     </Stack>
   );
 }

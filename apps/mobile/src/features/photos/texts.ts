@@ -13,6 +13,28 @@ export const useText = defineTexts('photos', {
     it: 'Rimuovi la foto {{number}}',
     de: 'Foto {{number}} entfernen',
   },
+  cover: { en: 'Cover', it: 'Copertina', de: 'Titelbild' },
+  earlier: {
+    en: 'Move photo {{number}} earlier',
+    it: 'Sposta prima la foto {{number}}',
+    de: 'Foto {{number}} nach vorn schieben',
+  },
+  later: {
+    en: 'Move photo {{number}} later',
+    it: 'Sposta dopo la foto {{number}}',
+    de: 'Foto {{number}} nach hinten schieben',
+  },
+  order: {
+    en: 'The arrows change the order.',
+    it: 'Con le frecce cambi l’ordine.',
+    de: 'Die Pfeile ändern die Reihenfolge.',
+  },
+  moved: {
+    en: 'It is now photo {{number}} of {{total}}.',
+    it: 'Ora è la foto {{number}} di {{total}}.',
+    de: 'Es ist jetzt Foto {{number}} von {{total}}.',
+  },
+  movedToCover: { en: 'It is now the cover.', it: 'Ora è la copertina.', de: 'Es ist jetzt das Titelbild.' },
   uploading: { en: 'Uploading…', it: 'Invio…', de: 'Lädt hoch …' },
   uploaded: { en: 'Uploaded', it: 'Caricata', de: 'Hochgeladen' },
   noPhoto: {
@@ -26,8 +48,19 @@ export const useText = defineTexts('photos', {
     de: 'Das Limit ist {{max}}, die übrigen wurden weggelassen.',
   },
   noCamera: {
-    en: "The camera isn't available. Allow it in the settings, or choose a photo.",
-    it: 'La fotocamera non è disponibile. Consentila nelle impostazioni o scegli una foto.',
-    de: 'Die Kamera ist nicht verfügbar. Erlaub sie in den Einstellungen oder wähl ein Foto.',
+    en: "The camera isn't available. Choose a photo instead.",
+    it: 'La fotocamera non è disponibile. Scegli una foto.',
+    de: 'Die Kamera ist nicht verfügbar. Wähl stattdessen ein Foto.',
   },
+  refused: {
+    en: 'To take a photo, allow the camera. Or choose a photo.',
+    it: 'Per scattare, consenti l’uso della fotocamera. Oppure scegli una foto.',
+    de: 'Erlaub die Kamera, um ein Foto zu machen. Oder wähl ein Foto.',
+  },
+  blocked: {
+    en: 'The camera is off for this app. Allow it in the settings, or choose a photo.',
+    it: 'La fotocamera è disattivata per questa app. Consentila nelle impostazioni o scegli una foto.',
+    de: 'Die Kamera ist für diese App gesperrt. Erlaub sie in den Einstellungen oder wähl ein Foto.',
+  },
+  openSettings: { en: 'Open settings', it: 'Apri le impostazioni', de: 'Einstellungen öffnen' },
 });

@@ -1,5 +1,5 @@
 import { photoApi } from '@free-goods/domain/photos';
-import { call, isPassing, newId } from '../../api';
+import { ApiError, call, isPassing, newId } from '../../api';
 import { photoFiles } from '../../platform/photo-files';
 
 const UPLOAD_TIMEOUT_MS = 30_000;
@@ -10,8 +10,11 @@ export async function uploadPhoto(
   delays = RETRY_DELAYS_MS,
   idempotencyKey = newId(),
 ): Promise<string> {
+  const photo = await photoFiles.read(file);
+  // On a phone, `fetch` would fail on a lost file as if the server were out of reach.
+  if (!photo.size) throw new ApiError('PHOTO_UNREADABLE');
   const form = new FormData();
-  form.append('file', await photoFiles.read(file));
+  form.append('file', photo);
   try {
     return (await call(photoApi.upload, {}, { form, idempotencyKey, timeoutMs: UPLOAD_TIMEOUT_MS })).key;
   } catch (error) {
