@@ -50,8 +50,9 @@ export function usePagedList<Item extends { id: string }>(
 ): PagedList<Item> {
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+// Null, because a list is stored as JSON.
+initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     ...options,
     // A poll fetches every loaded page again, so a long list is polled less often.

@@ -16,7 +16,7 @@ function store(queryKey: QueryKey, data: unknown): void {
 }
 
 function storeList(queryKey: QueryKey, page: Page<unknown>): void {
-  store(queryKey, { pages: [page], pageParams: [undefined] });
+  store(queryKey, { pages: [page], pageParams: [null] });
 }
 
 async function storeOpenHandovers(userId: string, signal: AbortSignal): Promise<null> {

@@ -113,7 +113,7 @@ class Session {
   private async enter(user: User): Promise<void> {
     // A screen that was closing may have left an answer of the last user's behind.
     queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'server' });
-    await lastServer.write(serverUrl());
+    if (canChooseServer) await lastServer.write(serverUrl());
     this.eraseQueries = await keepQueries(user.id);
     this.show(user);
   }
