@@ -1,0 +1,5 @@
+export { explain } from './explanation';
+export { vocabularyVersion } from './lexicon';
+export { fits, searchOf, termsOf } from './matching';
+export { needOf } from './needs';
+export { isToken } from './senses';

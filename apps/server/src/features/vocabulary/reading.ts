@@ -1,0 +1,65 @@
+// Decides what each phrase means, by the language of the text around it.
+import { LANGUAGES, type Language } from './goods-file';
+import { isName, type Phrase, phrasesOf } from './phrases';
+import { assignRoles } from './roles';
+import type { Sense } from './senses';
+
+/** A shorter name from another language is more often a false friend than a loanword: "hat", "Rock", "pile". */
+const MIN_FOREIGN_LENGTH = 6;
+
+/** The languages that know the most of the text's phrases. A short text often leaves several. */
+function languagesOf(phrases: Phrase[]): Language[] {
+  const counts = LANGUAGES.map((language) =>
+    phrases.reduce((count, { entry, isGuess }) => count + (entry?.[language] && !isGuess ? 1 : 0), 0),
+  );
+  const most = Math.max(...counts);
+  return LANGUAGES.filter((_, index) => counts[index] === most);
+}
+
+/** Chooses among the senses that a phrase has in each of the text's possible languages. */
+type Choice = (readings: Sense[][]) => Sense[];
+
+/** Who searches for "boot" may mean the shoe or the boat. */
+const anyReading: Choice = (readings) => {
+  const senses = [...new Set(readings.flat())];
+  return senses.some(isName) ? senses.filter(isName) : senses;
+};
+
+/** A description that could mean either is indexed under neither. */
+const sharedReading: Choice = ([first = [], ...others]) =>
+  first.filter((sense) => others.every((reading) => reading.includes(sense)));
+
+function sensesIn(languages: Language[], { entry, isGuess, words }: Phrase, choose: Choice): Sense[] {
+  if (!entry) return [];
+  const readings = languages.map((language) => entry[language]).filter((senses) => senses !== undefined);
+  if (readings.length > 0) return readings.length === 1 ? (readings[0] ?? []) : choose(readings);
+
+  const length = words.reduce((sum, word) => sum + word.text.length, 0);
+  if (isGuess || length < MIN_FOREIGN_LENGTH) return [];
+  return choose(Object.values(entry).filter((senses) => senses !== undefined)).filter(isName);
+}
+
+export interface Reading {
+  phrases: Phrase[];
+  isItalian: boolean;
+}
+
+function read(text: string, choose: Choice): Reading {
+  const phrases = phrasesOf(text);
+  const languages = languagesOf(phrases);
+  for (const phrase of phrases) {
+    phrase.senses = sensesIn(languages, phrase, choose);
+    if (phrase.senses.length === 0) phrase.modifiers = [];
+  }
+  const isItalian = languages.length === 1 && languages[0] === 'it';
+  assignRoles(phrases, isItalian);
+  return { phrases, isItalian };
+}
+
+export function readDescription(text: string): Reading {
+  return read(text, sharedReading);
+}
+
+export function readQuery(text: string): Reading {
+  return read(text, anyReading);
+}
