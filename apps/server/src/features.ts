@@ -1,16 +1,18 @@
 // What each feature adds to the server.
 import { accountJobs, accountRoutes, forgetExpiredLinks, forgetExpiredTokens } from './features/accounts';
+import { alertRoutes, matchAlerts, reindexAlerts } from './features/alerts';
 import { badgesRoute } from './features/badges';
-import { campaignRoutes, expireCampaigns } from './features/campaigns';
+import { campaignRoutes, expireCampaigns, reindexCampaigns } from './features/campaigns';
 import { chatRoutes, offerReleases, remind } from './features/chat';
 import { dataRightsRoutes, enforceRetention, planRetention, scrubDisk } from './features/data-rights';
-import { askAboutOldGifts, giftRoutes } from './features/gifts';
+import { askAboutOldGifts, giftRoutes, reindexGifts } from './features/gifts';
 import { legalRoute } from './features/legal';
 import { liveRoute } from './features/live';
 import { notificationJobs, notificationRoutes } from './features/notifications';
 import { photoJobs, photoRoutes, removeUnusedPhotos } from './features/photos';
 import { endSuspensions, safetyRoutes } from './features/safety';
 import { serverRoutes } from './features/server';
+import { shareRoutes } from './features/share';
 import { forgetOldKeys } from './infra/http/idempotency';
 import type { Route } from './infra/http/routes';
 import type { Job } from './infra/outbox';
@@ -22,6 +24,8 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...giftRoutes,
   ...campaignRoutes,
+  ...alertRoutes,
+  ...shareRoutes,
   ...chatRoutes,
   ...notificationRoutes,
   badgesRoute,
@@ -36,6 +40,7 @@ export const jobs: Job[] = [
   ...accountJobs,
   ...photoJobs,
   ...notificationJobs,
+  matchAlerts,
   remind,
   scrubDisk,
   enforceRetention,
@@ -53,3 +58,6 @@ export const chores: Chore[] = [
   forgetOldUses,
   removeUnusedPhotos,
 ];
+
+/** Finished before the server listens. */
+export const preparations: Chore[] = [reindexGifts, reindexCampaigns, reindexAlerts];

@@ -51,8 +51,8 @@ export function usePagedList<Item extends { id: string }>(
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
-// Null, because a list is stored as JSON.
-initialPageParam: null as string | null,
+    // Null, because a list is stored as JSON.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     ...options,
     // A poll fetches every loaded page again, so a long list is polled less often.

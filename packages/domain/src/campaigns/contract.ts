@@ -1,7 +1,17 @@
 import { z } from 'zod';
-import { type Endpoint, idParams, MAX_INTEGER, numberBetween, pageOf, pageQuery, queryNumber } from '../api';
+import {
+  type Endpoint,
+  fileContent,
+  idParams,
+  MAX_INTEGER,
+  numberBetween,
+  pageOf,
+  pageQuery,
+  queryNumber,
+} from '../api';
 import { latitude, longitude } from '../geo';
-import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from '../gifts';
+import { area, DEFAULT_RADIUS_KM, gift, giftLimits, MAX_RADIUS_KM } from '../gifts';
+import { paragraph } from '../text';
 import { pledgeStates } from './rules';
 import { campaign, campaignDetails, campaignInput, itemInput, pledge, quantity } from './schemas';
 
@@ -10,9 +20,17 @@ const campaignsQuery = pageQuery.extend({
   lng: queryNumber(longitude).optional(),
   radiusKm: queryNumber(numberBetween(0.001, MAX_RADIUS_KM)).default(DEFAULT_RADIUS_KM),
   endingSoon: z.enum(['true', 'false']).default('false'),
+  q: area.shape.q,
 });
 const pledgesQuery = pageQuery.extend({ state: z.enum(pledgeStates).optional() });
 
+const offerQuery = area
+  .pick({ lat: true, lng: true })
+  .extend({ description: paragraph({ ...giftLimits.description, min: 0 }) });
+const need = z.object({ campaign, itemId: z.string() });
+
+export type OfferQuery = z.output<typeof offerQuery>;
+export type Need = z.output<typeof need>;
 export type CampaignsQuery = z.output<typeof campaignsQuery>;
 export type PledgesQuery = z.output<typeof pledgesQuery>;
 
@@ -50,6 +68,23 @@ export const campaignApi = {
     access: 'signedIn',
     params: idParams,
     output: campaign,
+  },
+  needs: {
+    method: 'GET',
+    path: '/campaigns/needs',
+    summary: 'List open items of nearby campaigns that a thing would meet, nearest first',
+    access: 'signedIn',
+    query: offerQuery,
+    output: pageOf(need),
+  },
+  matches: {
+    method: 'GET',
+    path: '/campaigns/:id/matches',
+    summary: 'List, for the owner, nearby available gifts that fit an open item',
+    access: 'signedIn',
+    params: idParams,
+    query: pageQuery,
+    output: pageOf(gift),
   },
   edit: {
     method: 'PATCH',
@@ -122,6 +157,14 @@ export const pledgeApi = {
     access: 'signedIn',
     params: idParams,
     output: pledge,
+  },
+  spreadsheet: {
+    method: 'GET',
+    path: '/campaigns/:id/pledges.csv',
+    summary: "Download a campaign's pledges, for its owner",
+    access: 'signedIn',
+    params: idParams,
+    output: fileContent,
   },
   accept: { ...decision, path: '/pledges/:id/accept', summary: 'Accept a pledge' },
   decline: { ...decision, path: '/pledges/:id/decline', summary: 'Decline a pledge' },

@@ -8,7 +8,7 @@ import { DEFAULT_RADIUS_KM, gift, giftInput, giftLimits, giftPin, MAX_RADIUS_KM 
 const version = numberBetween(0, MAX_INTEGER).int();
 const position = z.object({ lat: queryNumber(latitude), lng: queryNumber(longitude) });
 
-const area = position.extend({
+export const area = position.extend({
   radiusKm: queryNumber(numberBetween(0.001, MAX_RADIUS_KM)).default(DEFAULT_RADIUS_KM),
   q: line(giftLimits.search).default(''),
 });

@@ -33,6 +33,10 @@ export const gift = z.object({
   condition: z.enum(conditions),
   location: locationView,
   distanceKm: z.number().nullable(),
+  /** In a search: the words that only the vocabulary connects, as each side wrote them. */
+  matchedAs: z.array(z.object({ asked: z.string(), found: z.string() })).optional(),
+  /** Among a campaign's matches: the names of the items that it fits. */
+  meets: z.array(z.string()).optional(),
   state: z.enum(giftStates),
   // The reservation is null for everyone but the giver and the taker.
   reservedBy: z.string().nullable(),

@@ -15,12 +15,12 @@ import { type Db, type LocationColumns, lockRow, type Tables } from '../../infra
 import { newId } from '../../infra/ids';
 import { locationColumns } from '../../infra/locations';
 import { type Chore, write as inTransaction, type Write } from '../../infra/services';
-import { ensureVisible } from '../blocks';
 import { addEvent } from '../chat';
 import { announce } from '../live';
 import { notify } from '../notifications';
 import { attachPhotos } from '../photos';
-import { loadCampaign, loadItems } from './queries';
+import { loadCampaign, loadItems, loadOwnCampaign } from './queries';
+import { indexCampaign } from './terms';
 import type { CampaignRow } from './views';
 
 /** The campaign's lock also guards its items and pledges. */
@@ -39,9 +39,8 @@ async function lockOwnActive(
   id: string,
   version?: number,
 ): Promise<CampaignRow> {
-  const campaign = await lockCampaign(db, id);
-  await ensureVisible(db, { userId }, campaign);
-  if (campaign.owner_id !== userId) throw new Refusal('FORBIDDEN');
+  await lockRow(db, 'campaigns', id);
+  const campaign = await loadOwnCampaign(db, { userId }, id);
   if (version !== undefined && version !== campaign.version) throw new Refusal('STALE');
   ensureActive(campaign, now);
   return campaign;
@@ -149,9 +148,11 @@ export async function launchCampaign(write: Write, userId: string, input: Campai
       state: 'active',
       version: 1,
       sanctions: 0,
+      terms: '',
     })
     .execute();
   await insertItems(db, id, input.items, 0);
+  await indexCampaign(db, id);
   return id;
 }
 
@@ -169,6 +170,7 @@ export async function editCampaign(
     cover_photo: coverPhoto,
     ...(location && placeColumns(location)),
   });
+  await indexCampaign(write.db, id);
   return id;
 }
 
@@ -177,6 +179,7 @@ export async function addItem(write: Write, userId: string, id: string, item: It
   const { length } = await loadItems(write.db, [id]);
   if (length >= campaignLimits.items.max) throw invalidField('items', 'too_many');
   await insertItems(write.db, id, [item], length);
+  await indexCampaign(write.db, id);
   await update(write, campaign);
   return id;
 }

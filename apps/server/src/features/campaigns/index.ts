@@ -7,5 +7,6 @@ export {
   sanctionCampaignsOf,
 } from './partings';
 export { listPledges } from './pledge-queries';
-export { ERASED_TITLE, listOwnCampaigns } from './queries';
+export { ERASED_TITLE, listOwnCampaigns, showCampaign } from './queries';
 export { campaignRoutes } from './routes';
+export { reindexCampaigns } from './terms';

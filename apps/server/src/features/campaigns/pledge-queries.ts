@@ -8,7 +8,7 @@ import { loadCampaign } from './queries';
 import { type PledgeRow, pledgeView, type Viewer } from './views';
 
 /** A pledge is seen by its donor and the campaign's owner. */
-function visiblePledges(db: Db, userId: string) {
+export function visiblePledges(db: Db, userId: string) {
   return db
     .selectFrom('pledges')
     .innerJoin('campaigns', 'campaigns.id', 'pledges.campaign_id')

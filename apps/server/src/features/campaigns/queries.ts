@@ -6,6 +6,7 @@ import { type Db, isAnyOf } from '../../infra/database';
 import { squaredChordFrom } from '../../infra/locations';
 import { mapPage, readCursor, toPage } from '../../infra/paging';
 import { blockBetween, ensureVisible } from '../blocks';
+import { holdsAll, searchFor } from '../search';
 import { type CampaignRow, campaignView, type ItemRow, type Viewer } from './views';
 
 export const ERASED_TITLE = '';
@@ -23,6 +24,17 @@ export function loadCampaign(db: Db, id: string): Promise<CampaignRow> {
   return namedCampaigns(db)
     .where('campaigns.id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('NOT_FOUND'));
+}
+
+export async function loadOwnCampaign(
+  db: Db,
+  viewer: Pick<Viewer, 'userId'>,
+  id: string,
+): Promise<CampaignRow> {
+  const campaign = await loadCampaign(db, id);
+  await ensureVisible(db, viewer, campaign);
+  if (campaign.owner_id !== viewer.userId) throw new Refusal('FORBIDDEN');
+  return campaign;
 }
 
 export function loadItems(db: Db, campaignIds: string[]): Promise<ItemRow[]> {
@@ -91,16 +103,25 @@ async function pageOf(
   return mapPage(page, await viewerOf(db, viewer, page.items));
 }
 
-export function listActive(db: Db, viewer: Viewer, query: CampaignsQuery): Promise<Page<Campaign>> {
-  const { lat, lng, radiusKm } = query;
-  const endingSoon = query.endingSoon === 'true';
-  let chosen = namedCampaigns(db)
+export function activeCampaigns(
+  db: Db,
+  viewer: Viewer,
+  { lat, lng, radiusKm }: Pick<CampaignsQuery, 'lat' | 'lng' | 'radiusKm'>,
+) {
+  const active = namedCampaigns(db)
     .where('state', '=', 'active')
     .where('end_at', '>', viewer.now)
     .where('campaigns.sanctions', '=', 0)
     .where((eb) => eb.not(blockBetween(viewer.userId, eb.ref('owner_id'))));
-  if (lat !== undefined && lng !== undefined)
-    chosen = chosen.where(squaredChordFrom({ lat, lng }), '<=', squaredChordOfMetres(radiusKm * 1000));
+  if (lat === undefined || lng === undefined) return active;
+  return active.where(squaredChordFrom({ lat, lng }), '<=', squaredChordOfMetres(radiusKm * 1000));
+}
+
+export function listActive(db: Db, viewer: Viewer, query: CampaignsQuery): Promise<Page<Campaign>> {
+  const endingSoon = query.endingSoon === 'true';
+  const search = searchFor(query.q);
+  let chosen = activeCampaigns(db, viewer, query);
+  if (search.length > 0) chosen = chosen.where(holdsAll(search));
   if (endingSoon) chosen = chosen.where('end_at', '<=', viewer.now + ENDING_SOON_DAYS * DAY_MS);
   return pageOf(db, viewer, chosen, endingSoon ? 'soonest' : 'newest', query);
 }

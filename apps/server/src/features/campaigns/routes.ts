@@ -7,12 +7,14 @@ import {
 } from '@free-goods/domain/campaigns';
 import { DAY } from '../../infra/clock';
 import type { Caller } from '../../infra/http/callers';
-import { command, type Route, route } from '../../infra/http/routes';
+import { command, download, type Route, route } from '../../infra/http/routes';
 import type { Services } from '../../infra/services';
 import { addItem, editCampaign, endCampaign, launchCampaign, reduceItem } from './commands';
+import { listMatches, listNeedsMet } from './matches';
 import { decidePledge, makePledge } from './pledge-commands';
 import { listPledges, loadPledge } from './pledge-queries';
 import { listActive, listOwnCampaigns, showCampaign } from './queries';
+import { pledgesAsCsv } from './spreadsheet';
 import { pledgeView, type Viewer } from './views';
 
 const viewer = ({ clock }: Services, { userId }: Caller): Viewer => ({ userId, now: clock.now() });
@@ -31,6 +33,10 @@ export const campaignRoutes: Route[] = [
     listOwnCampaigns(services.db, viewer(services, call), call.query),
   ),
   route(campaignApi.read, (services, call) => present(services, call, call.params.id)),
+  route(campaignApi.needs, (services, call) => listNeedsMet(services.db, viewer(services, call), call.query)),
+  route(campaignApi.matches, (services, call) =>
+    listMatches(services.db, viewer(services, call), call.params.id, call.query),
+  ),
   command(campaignApi.launch, {
     limit: { name: 'campaigns', count: 20, windowMs: DAY },
     run: (write, { userId, body }) => launchCampaign(write, userId, body),
@@ -59,6 +65,11 @@ export const campaignRoutes: Route[] = [
   ),
   route(pledgeApi.mine, (services, call) => listPledges(services.db, viewer(services, call), call.query)),
   route(pledgeApi.read, (services, call) => presentPledge(services, call, call.params.id)),
+  download(pledgeApi.spreadsheet, async (services, call) => ({
+    name: 'pledges.csv',
+    type: 'text/csv; charset=utf-8',
+    content: await pledgesAsCsv(services.db, viewer(services, call), call.params.id),
+  })),
   command(pledgeApi.make, {
     limit: { name: 'pledges', count: 200, windowMs: DAY },
     run: (write, { userId, params, body }) =>

@@ -1,5 +1,5 @@
 // The layout of the nearby index. An available gift has one row under the empty key, and one for each
-// search term under the term's first letters. Rows hold the public point only, never the exact one.
+// search term under the term's key. Rows hold the public point only, never the exact one.
 import {
   EARTH_RADIUS_M,
   gridRow,
@@ -10,16 +10,14 @@ import {
 } from '@free-goods/domain/geo';
 import type { Tables } from '../../infra/database';
 
+import { keyOf } from '../search';
+
 export const EVERY_GIFT = '';
-export const KEY_LENGTH = 3;
+
 const GRID_ROWS_PER_BAND = 2;
 const EAST_UNITS_PER_DEGREE = 1e6;
 /** Covers the rounding of vectors to whole metres. */
 const MARGIN_M = 5;
-
-export function keyOf(term: string): string {
-  return Array.from(term).slice(0, KEY_LENGTH).join('');
-}
 
 function bandOf(lat: number): number {
   return Math.floor(gridRow(lat) / GRID_ROWS_PER_BAND);

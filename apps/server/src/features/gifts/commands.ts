@@ -11,9 +11,11 @@ import {
 import { DAY } from '../../infra/clock';
 
 import { newId } from '../../infra/ids';
+import { enqueue } from '../../infra/outbox';
 import { type RateLimit, spend } from '../../infra/rate-limits';
 import type { Write } from '../../infra/services';
 import { recordHandover } from '../accounts';
+import { matchAlerts } from '../alerts';
 import { addEvent, describeThreads, openThread, type Subject } from '../chat';
 import { attachPhotos } from '../photos';
 import { lockVisibleGift } from './locks';
@@ -48,6 +50,7 @@ export async function publishGift(write: Write, userId: string, input: GiftInput
   const id = newId();
   await attachPhotos(write, userId, id, input.photos);
   await insertGifts(write.db, [{ ...input, id, ownerId: userId, createdAt: write.now }]);
+  await enqueue(write, matchAlerts, { giftId: id });
   return id;
 }
 

@@ -1,5 +1,5 @@
 export { endReservations, eraseGift, eraseGiftsOf, sanctionGift, sanctionGiftsOf } from './partings';
-export { listOwn } from './queries';
+export { listFitting, listOwn, showGift } from './queries';
 export { giftRoutes } from './routes';
-export { insertGifts } from './storage';
+export { insertGifts, reindexGifts } from './storage';
 export { askAboutOldGifts } from './waiting';

@@ -2,6 +2,7 @@ import { fromVector, mergePins, publicPoint } from '@free-goods/domain/geo';
 import type { GiftArea, GiftPin } from '@free-goods/domain/gifts';
 import type { Db } from '../../infra/database';
 import type { Onlooker } from '../blocks';
+import { searchFor } from '../search';
 import { cellsWithin } from './nearby';
 
 const MAX_PINS = 1000;
@@ -11,7 +12,7 @@ const POINT_RADIUS_KM = 0.005;
 
 /** One pin for each public point. Where those are too many, neighbours merge, so every gift is still counted. */
 export async function findPins(db: Db, viewer: Onlooker, area: GiftArea): Promise<GiftPin[]> {
-  const rows = await cellsWithin(db, viewer, area, area.radiusKm * 1000)
+  const rows = await cellsWithin(db, viewer, searchFor(area.q), area, area.radiusKm * 1000)
     .select((eb) => ['x', 'y', 'z', eb.fn.count<number>('gift_id').distinct().as('count')])
     .groupBy(['x', 'y', 'z'])
     .execute();

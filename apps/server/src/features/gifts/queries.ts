@@ -1,11 +1,14 @@
 import { type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
 import type { Point } from '@free-goods/domain/geo';
 import type { Gift, GiftArea, OwnListQuery } from '@free-goods/domain/gifts';
+import type { Search } from '@free-goods/domain/text';
 import { sql } from 'kysely';
 import { type Db, isAnyOf } from '../../infra/database';
-import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { type Cursor, mapPage, readCursor, toPage } from '../../infra/paging';
 import { blockBetween, ensureVisible, type Onlooker } from '../blocks';
-import { findNearest } from './nearby';
+import { searchFor } from '../search';
+import { explainerOf, type IndexedText } from '../vocabulary';
+import { type Circle, findNearest } from './nearby';
 import { giftView, type NamedGiftRow } from './views';
 
 function namedGifts(db: Db) {
@@ -37,8 +40,19 @@ export async function showGift(db: Db, viewer: Onlooker, id: string, position?: 
   return { ...gift, watched: watch !== undefined };
 }
 
-export async function listNearby(db: Db, viewer: Onlooker, query: GiftArea & PageQuery): Promise<Page<Gift>> {
-  const { items, nextCursor } = await findNearest(db, viewer, query);
+/** The nearest available gifts that fit any of these searches. `explain` adds why each is there. */
+export async function listFitting(
+  db: Db,
+  viewer: Onlooker,
+  searches: Search[],
+  query: Circle & PageQuery,
+  explain: (gift: IndexedText) => Pick<Gift, 'matchedAs' | 'meets'>,
+): Promise<Page<Gift>> {
+  const found = new Map<string, Cursor>();
+  for (const search of searches)
+    for (const place of await findNearest(db, viewer, search, query)) found.set(place.id, place);
+  const nearest = [...found.values()].sort((a, b) => a.rank - b.rank || (a.id < b.id ? -1 : 1));
+  const { items, nextCursor } = toPage(nearest, query.limit, (place) => place);
   const ids = items.map(({ id }) => id);
   const rows = await namedGifts(db)
     .where(isAnyOf(db, 'gifts.id', ids))
@@ -47,9 +61,15 @@ export async function listNearby(db: Db, viewer: Onlooker, query: GiftArea & Pag
   const gifts = ids.flatMap((id) => {
     const row = rowsById.get(id);
     // It may have been reserved between the two queries.
-    return row?.state === 'available' && row.sanctions === 0 ? giftView(row, viewer.userId, query) : [];
+    if (row?.state !== 'available' || row.sanctions > 0) return [];
+    return Object.assign(giftView(row, viewer.userId, query), explain(row));
   });
   return { items: gifts, nextCursor };
+}
+
+export function listNearby(db: Db, viewer: Onlooker, query: GiftArea & PageQuery): Promise<Page<Gift>> {
+  const explain = explainerOf(query.q);
+  return listFitting(db, viewer, [searchFor(query.q)], query, (gift) => ({ matchedAs: explain(gift) }));
 }
 
 const ownLists = {

@@ -1,32 +1,42 @@
 import type { GiftInput } from '@free-goods/domain/gifts';
-import { searchTermsOf } from '@free-goods/domain/text';
-import type { Db, Tables } from '../../infra/database';
+
+import { type Db, isAnyOf, lockRow, type Tables } from '../../infra/database';
 import { locationColumns } from '../../infra/locations';
 import type { Write } from '../../infra/services';
 import { announce } from '../live';
-import { cellsOf, keyOf, placeOf } from './cells';
+import { keyOf, reindexer, storedTermsOf } from '../search';
+import { namesIn } from '../vocabulary';
+import { cellsOf, placeOf } from './cells';
 
 export type GiftRow = Tables['gifts'];
 type NewGift = GiftInput & { id: string; ownerId: string; createdAt: number };
 
 /** Keeps a statement below both databases' limit on parameters. */
 const ROWS_PER_INSERT = 500;
-/** No search is longer, and PostgreSQL limits the size of an index entry. */
-const MAX_TERM_LENGTH = 200;
 
 type Content = Pick<
   GiftRow,
-  'photos' | 'description' | 'terms' | 'condition' | 'lat' | 'lng' | 'town' | 'street' | 'house_number'
+  | 'photos'
+  | 'description'
+  | 'terms'
+  | 'names'
+  | 'condition'
+  | 'lat'
+  | 'lng'
+  | 'town'
+  | 'street'
+  | 'house_number'
 >;
 
+function searchColumns(description: string): Pick<GiftRow, 'terms' | 'names'> {
+  return { terms: storedTermsOf(description), names: namesIn(description) };
+}
+
 export function contentColumns({ photos, description, condition, location }: GiftInput): Content {
-  const terms = new Set(
-    searchTermsOf(description).map((term) => ` ${Array.from(term).slice(0, MAX_TERM_LENGTH).join('')}`),
-  );
   return {
     photos: JSON.stringify(photos),
     description,
-    terms: [...terms].join(''),
+    ...searchColumns(description),
     condition,
     ...locationColumns(location),
   };
@@ -102,3 +112,18 @@ export async function updateGift(write: Write, gift: GiftRow, changes: Partial<G
   announce(write, { changed: 'gift', id: gift.id });
   return changed;
 }
+
+export const reindexGifts = reindexer('gifts', async ({ db }, ids) => {
+  const open = db.selectFrom('gifts').selectAll().where('state', 'in', ['available', 'reserved']);
+  for (const { id, description, terms, names } of await open.where(isAnyOf(db, 'id', ids)).execute()) {
+    const fresh = searchColumns(description);
+    if (fresh.terms === terms && fresh.names === names) continue;
+    await lockRow(db, 'gifts', id);
+    // Read again under the lock.
+    const gift = await open.where('id', '=', id).executeTakeFirst();
+    if (gift?.description !== description) continue;
+    await db.updateTable('gifts').set(fresh).where('id', '=', id).execute();
+    await removeFromIndex(db, gift);
+    await addToIndex(db, [{ ...gift, ...fresh }]);
+  }
+});

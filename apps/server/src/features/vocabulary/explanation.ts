@@ -1,68 +1,93 @@
-import { fold, searchTermsOf } from '@free-goods/domain/text';
-import {
-  askingPhrases,
-  fits,
-  plainSearchOf,
-  searchOf,
-  termsOf,
-  tokensAskedBy,
-  tokensGivenBy,
-} from './matching';
-import type { Phrase, Word } from './phrases';
+// Why a search found a text. The text is read when it is stored, so that a page of results costs next to nothing.
+import { fold } from '@free-goods/domain/text';
+import { askingPhrases, fits, plainSearchOf, tokensAskedBy, tokensGivenBy } from './matching';
+import type { Phrase } from './phrases';
 import { readDescription } from './reading';
 
-export interface Equivalence {
+interface Equivalence {
   asked: string;
   found: string;
 }
 
+export interface IndexedText {
+  description: string;
+  /** Each after a space. */
+  terms: string;
+  /** From `namesIn`. */
+  names: string;
+}
+
+/** A stretch of the text as written. */
+type Span = [start: number, end: number];
+
 /** Words this close are quoted with what lies between them: "sedia di legno". */
 const MAX_GAP = ' della '.length;
 
-/** For each place in the folded text, the place in the text as written. */
-function placesIn(text: string): number[] {
+/** Words know their place in the folded text, where a letter can have become two or none. */
+function spanFinder(text: string): (phrase: Phrase) => Span {
   const places: number[] = [];
   let place = 0;
   for (const character of text) {
-    places.push(...Array<number>(fold(character).length).fill(place));
+    for (let count = character < '\x7f' ? 1 : fold(character).length; count > 0; count--) places.push(place);
     place += character.length;
   }
-  return [...places, place];
+  return ({ words }) => [
+    places[words[0]?.start ?? 0] ?? 0,
+    places[Math.max(...words.map((word) => word.start + word.text.length))] ?? place,
+  ];
 }
 
-function quote(text: string, phrases: Phrase[]): string {
-  const places = placesIn(text);
-  const words: Word[] = [...new Set(phrases)].flatMap((phrase) => phrase.words);
-  const runs: { start: number; end: number }[] = [];
-  for (const word of words.toSorted((a, b) => a.start - b.start)) {
+function quote(text: string, spans: Span[]): string {
+  const runs: Span[] = [];
+  for (const [start, end] of spans.toSorted((a, b) => a[0] - b[0])) {
     const run = runs.at(-1);
-    const end = word.start + word.text.length;
-    if (run && word.start - run.end <= MAX_GAP) run.end = end;
-    else runs.push({ start: word.start, end });
+    if (run && start - run[1] <= MAX_GAP) run[1] = end;
+    else runs.push([start, end]);
   }
-  return runs
-    .map(({ start, end }) => text.slice(places[start], places[end]).replace(/\s+/g, ' '))
-    .join(' … ');
+  return runs.map((run) => text.slice(...run).replace(/\s+/g, ' ')).join(' … ');
 }
 
-/** Why a text fits a query, for the words that only the vocabulary connects. Empty if it does not fit. */
-export function explain(query: string, text: string): Equivalence[] {
-  if (!fits(searchOf(query), termsOf(text))) return [];
-  const plainTerms = searchTermsOf(text);
-  const { phrases } = readDescription(text);
-  const groups: { asked: Phrase[]; found: Phrase[] }[] = [];
+/** A line for each phrase that names something: where it starts and ends, and its tokens. */
+export function namesIn(text: string): string {
+  const spanOf = spanFinder(text);
+  return readDescription(text)
+    .phrases.map((phrase) => ({ phrase, tokens: tokensGivenBy(phrase).join('') }))
+    .filter(({ tokens }) => tokens)
+    .map(({ phrase, tokens }) => `${spanOf(phrase).join(' ')} ${tokens}`)
+    .join('\n');
+}
 
-  for (const asked of askingPhrases(query)) {
-    if (fits(plainSearchOf(asked), plainTerms)) continue;
-    const found = tokensAskedBy(asked).flatMap(
-      (tokens) =>
-        phrases.find((phrase) => tokensGivenBy(phrase).some((token) => tokens.includes(token))) ?? [],
-    );
-    // Several words of the query can be one of the text: "sedia di legno = Holzstuhl".
-    const group = groups.find((other) => other.found.some((phrase) => found.includes(phrase)));
-    group?.asked.push(asked);
-    group?.found.push(...found);
-    if (!group && found.length > 0) groups.push({ asked: [asked], found });
-  }
-  return groups.map(({ asked, found }) => ({ asked: quote(query, asked), found: quote(text, found) }));
+function spanOfLine(line: string): Span {
+  const [start, end] = line.split(' ');
+  return [Number(start), Number(end)];
+}
+
+/** For texts that fit the query: the words that only the vocabulary connects, if there are any. */
+export function explainerOf(query: string): (text: IndexedText) => Equivalence[] | undefined {
+  const spanOf = spanFinder(query);
+  const asking = askingPhrases(query)
+    .map((phrase) => ({ span: spanOf(phrase), plain: plainSearchOf(phrase), needed: tokensAskedBy(phrase) }))
+    .filter(({ needed }) => needed.length > 0);
+  if (asking.length === 0) return () => undefined;
+
+  return ({ description, terms, names }) => {
+    const [words, lines] = [terms.split(' '), names.split('\n')];
+    const groups: { asked: Span[]; found: string[] }[] = [];
+    for (const { span, plain, needed } of asking) {
+      if (fits(plain, words)) continue;
+      const found = needed.flatMap(
+        (tokens) => lines.find((line) => tokens.some((token) => line.includes(token))) ?? [],
+      );
+      // Several words of the query can be one of the text: "sedia di legno = Holzstuhl".
+      const group = groups.find((other) => other.found.some((line) => found.includes(line)));
+      group?.asked.push(span);
+      group?.found.push(...found);
+      if (!group && found.length > 0) groups.push({ asked: [span], found });
+    }
+    if (groups.length === 0) return undefined;
+    return groups.map(({ asked, found }) => ({
+      asked: quote(query, asked),
+      found: quote(description, found.map(spanOfLine)),
+    }));
+  };
 }

@@ -1,4 +1,4 @@
-export { explain } from './explanation';
+export { explainerOf, type IndexedText, namesIn } from './explanation';
 export { vocabularyVersion } from './lexicon';
 export { fits, searchOf, termsOf } from './matching';
 export { needOf } from './needs';

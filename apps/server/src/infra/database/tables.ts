@@ -73,6 +73,8 @@ export interface Tables {
       description: string;
       /** The description's search terms, each after a space. */
       terms: string;
+      /** The description's words for each thing that it names, to show why a search found it. */
+      names: string;
       condition: Condition;
       state: GiftState;
       reserved_by: string | null;
@@ -103,6 +105,8 @@ export interface Tables {
       title: string;
       goal: string;
       cover_photo: string | null;
+      /** The search terms of the title, the goal and the items, each after a space. */
+      terms: string;
       start_at: number;
       end_at: number;
       state: CampaignState;
@@ -178,6 +182,18 @@ export interface Tables {
   };
   /** `address` is an Expo token or, with `web_keys`, a Web Push endpoint. */
   push_targets: { sign_in_id: string; user_id: string; address: string; web_keys: string | null };
+  alerts: {
+    id: string;
+    user_id: string;
+    q: string;
+    lat: number;
+    lng: number;
+    radius_km: number;
+    created_at: number;
+  };
+  /** `reach` is the alert's radius, as a squared chord. */
+  alert_keys: Vector & { key: string; band: number; alert_id: string; reach: number };
+  index_versions: { name: string; version: string };
   server_secrets: { name: string; value: string };
   blocks: { user_id: string; other_id: string; created_at: number };
   reports: {

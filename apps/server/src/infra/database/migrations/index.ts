@@ -9,6 +9,7 @@ import { addAccountCare } from './0007-account-care';
 import { addSafety } from './0008-safety';
 import { addNotifications } from './0009-notifications';
 import { addHandovers } from './0010-handovers';
+import { addMatching } from './0011-matching';
 
 /** A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   '0008-safety': { up: addSafety },
   '0009-notifications': { up: addNotifications },
   '0010-handovers': { up: addHandovers },
+  '0011-matching': { up: addMatching },
 };

@@ -1,0 +1,2 @@
+export { indexAlerts, matchAlerts, reindexAlerts } from './matching';
+export { alertRoutes, listAlerts } from './routes';

@@ -1,0 +1,2 @@
+export { reindexer } from './reindexing';
+export { anchorOf, holdsAll, isLikeAny, keyOf, searchFor, storedTermsOf } from './terms';
