@@ -6,29 +6,38 @@ import { Card, Row, radius, Stack, space, Tag, Text, Touchable, useColors } from
 import { Thumbnail } from '../photos';
 import { useCampaignText } from './texts';
 
+export function Bar({
+  label,
+  percent,
+  height,
+}: {
+  label: string;
+  percent: number;
+  height: number;
+}): ReactNode {
+  const colors = useColors();
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent}
+      style={{ height, borderRadius: radius.pill, backgroundColor: colors.line, overflow: 'hidden' }}
+    >
+      <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors.action }} />
+    </View>
+  );
+}
+
 export function Progress({
   campaign: { title, progress, state, daysLeft },
 }: {
   campaign: Campaign;
 }): ReactNode {
   const t = useCampaignText();
-  const colors = useColors();
   const time = daysLeft > 1 ? t('daysLeft', { days: daysLeft }) : t('lastDay');
   return (
     <Stack gap="sm">
-      <View
-        role="progressbar"
-        aria-label={title}
-        aria-valuenow={progress}
-        style={{
-          height: space.md,
-          borderRadius: radius.pill,
-          backgroundColor: colors.line,
-          overflow: 'hidden',
-        }}
-      >
-        <View style={{ flex: 1, width: `${progress}%`, backgroundColor: colors.action }} />
-      </View>
+      <Bar label={title} percent={progress} height={space.md} />
       <Row style={{ justifyContent: 'space-between' }}>
         <Text bold>{`${progress}%`}</Text>
         <Tag

@@ -1,101 +1,57 @@
-import {
-  type Campaign,
-  campaignApi,
-  campaignDetails,
-  campaignLimits,
-  DAY_MS,
-} from '@free-goods/domain/campaigns';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsMutating } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
-import { Controller, type Resolver, useForm } from 'react-hook-form';
-import { call, isPassing, useOnline } from '../../api';
-import { useErrorText, useFieldText, useFormat } from '../../i18n';
-import { Button, Notice, Screen, TextField } from '../../ui';
-import { UnreadButton } from '../chat';
-import { ADDING_PHOTOS } from '../photos';
-import { LocationField, useGeoService, withTypedTown } from '../places';
-import type { Stored } from '../session';
-import { CoverField } from './cover-field';
-import { type CampaignValues, launchSchema } from './form-values';
+import { type Campaign, campaignLimits, DAY_MS } from '@free-goods/domain/campaigns';
+import type { ReactNode } from 'react';
+import { Controller, type FieldErrors, type FieldPath } from 'react-hook-form';
+import { useFieldText, useFormat } from '../../i18n';
+import { Text, TextField } from '../../ui';
+import { type Draft, DraftScreen, useDraftForm } from '../forms';
+import { PhotoField } from '../photos';
+import { LocationField } from '../places';
+import { type CampaignValues, editSubject, launchSubject, valuesOf } from './campaign-subject';
 import { ItemFields } from './item-fields';
-import { useCampaignWrite } from './queries';
 import { useCampaignText } from './texts';
 
 interface Props {
+  draft: Draft<CampaignValues>;
+  /** The campaign that is being edited, if one is. */
   campaign?: Campaign;
-  values: CampaignValues;
-  draft?: Stored<CampaignValues>;
-  onSaved(campaign: Campaign): void;
+  onSaved(campaign: Campaign, values: CampaignValues): void;
 }
 
-export function CampaignForm({ campaign, values: defaultValues, draft, onSaved }: Props): ReactNode {
+function firstInvalid(errors: FieldErrors<CampaignValues>, rowCount: number): FieldPath<CampaignValues> {
+  const field = (['title', 'goal', 'durationDays'] as const).find((name) => errors[name]);
+  if (field || !errors.items) return field ?? 'location';
+  const row = errors.items.findIndex?.(Boolean) ?? -1;
+  // An error of the whole list stands under its last row.
+  if (row < 0) return `items.${rowCount - 1}.name`;
+  return `items.${row}.${errors.items[row]?.name ? 'name' : 'quantityNeeded'}`;
+}
+
+export function CampaignForm({ draft, campaign, onSaved }: Props): ReactNode {
   const t = useCampaignText();
   const format = useFormat();
-  const errorText = useErrorText();
   const fieldText = useFieldText();
-  const geo = useGeoService();
-  const online = useOnline();
-  const addingCover = useIsMutating({ mutationKey: ADDING_PHOTOS }) > 0;
-  const resolver = zodResolver(campaign ? campaignDetails : launchSchema, undefined, {
-    raw: true,
-  }) as unknown as Resolver<CampaignValues>;
-  const form = useForm({ resolver, defaultValues });
-  const {
-    control,
-    formState: { errors },
-  } = form;
-  // An edit carries the version that the form opened with, until a refusal has told the user of a newer one.
-  const [opened, setOpened] = useState(campaign);
-  useEffect(
-    () =>
-      form.subscribe({ formState: { values: true }, callback: ({ values }) => void draft?.write(values) }),
-    [form, draft],
-  );
-
-  const saving = useCampaignWrite(
-    (values: CampaignValues, options) => {
-      const read = opened ?? campaign;
-      return read
-        ? call(
-            campaignApi.edit,
-            { params: { id: read.id }, body: { ...campaignDetails.parse(values), version: read.version } },
-            options,
-          )
-        : call(campaignApi.launch, { body: launchSchema.parse(values) }, options);
-    },
-    (saved) => {
-      void draft?.write(undefined);
-      onSaved(saved);
-    },
-  );
-  const submit = async (): Promise<void> => {
-    form.setValue('location', await withTypedTown(form.getValues('location'), geo));
-    await form.handleSubmit((values) =>
-      saving.mutate(values, { onError: (error) => isPassing(error) || setOpened(undefined) }),
-    )();
-  };
+  const { form, sending, submit } = useDraftForm({
+    subject: campaign ? editSubject : launchSubject,
+    draft,
+    initial: valuesOf(campaign, draft.opening?.lastLocation),
+    editing: campaign,
+    onSaved,
+    onInvalid: (errors): void => form.setFocus(firstInvalid(errors, form.getValues('items').length)),
+  });
+  const { control } = form;
+  const { errors } = form.formState;
   const endOf = (typed: string): string | undefined =>
     /^\d\d?$/.test(typed)
       ? t('endsOn', { day: format.day(new Date(Date.now() + Number(typed) * DAY_MS).toISOString()) })
       : undefined;
 
-  const footer = (
-    <>
-      {saving.error && <Notice tone="danger" message={errorText(saving.error)} />}
-      <Button
-        label={t(campaign ? 'save' : 'launch')}
-        busy={saving.isPending}
-        disabled={!online || addingCover}
-        onPress={submit}
-      />
-    </>
-  );
   return (
-    <Screen
+    <DraftScreen
       title={t(campaign ? 'editCampaign' : 'newCampaign')}
-      headerRight={<UnreadButton />}
-      footer={footer}
+      submitLabel={t(campaign ? 'save' : 'launch')}
+      draft={draft}
+      sending={sending}
+      onSubmit={submit}
     >
       {(['title', 'goal'] as const).map((name) => (
         <Controller
@@ -107,6 +63,8 @@ export function CampaignForm({ campaign, values: defaultValues, draft, onSaved }
               ref={field.ref}
               label={t(name)}
               multiline={name === 'goal'}
+              style={name === 'goal' && { minHeight: 104, textAlignVertical: 'top' }}
+              readOnly={sending.isPending}
               value={field.value}
               onChangeText={field.onChange}
               error={fieldText(errors[name]?.message, campaignLimits[name])}
@@ -136,9 +94,21 @@ export function CampaignForm({ campaign, values: defaultValues, draft, onSaved }
       )}
       <Controller
         control={control}
-        name="coverPhoto"
-        render={({ field }) => <CoverField value={field.value} onChange={field.onChange} />}
+        name="photos"
+        render={({ field }) => (
+          <PhotoField
+            label={t('cover')}
+            max={1}
+            photos={field.value}
+            onChange={field.onChange}
+            missing={false}
+            sending={sending.isPending}
+          />
+        )}
       />
+      <Text role="heading" size="heading">
+        {t('where')}
+      </Text>
       <Controller
         control={control}
         name="location"
@@ -152,6 +122,6 @@ export function CampaignForm({ campaign, values: defaultValues, draft, onSaved }
           />
         )}
       />
-    </Screen>
+    </DraftScreen>
   );
 }

@@ -1,137 +1,141 @@
-import { type Campaign, campaignApi, campaignLimits, pledgeApi } from '@free-goods/domain/campaigns';
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect, useState } from 'react';
-import { call, followsThreads, useOnline, usePagedList } from '../../api';
-import { useFormat } from '../../i18n';
+import { type Campaign, campaignApi, campaignLimits } from '@free-goods/domain/campaigns';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { call, useOnline } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Confirm, FieldError, Loading, Row, Screen, Stack, Text } from '../../ui';
+import { Button, Loading, Screen, Stack, space, Text } from '../../ui';
 import { UnreadButton } from '../chat';
-import { Gallery } from '../photos';
-import { Progress } from './campaign-card';
+import { useUserId } from '../session';
+import { CampaignHeader } from './campaign-header';
+import { type DetailRow, donorRows, ownerRows, type Queue } from './detail-rows';
 import { ItemRow } from './item-row';
+import { type ItemAction, ItemSheet } from './item-sheet';
+import { OwnerBar } from './owner-bar';
 import { PledgeCard } from './pledge-card';
-import { QuantitySheet, useRefusalText } from './quantity-sheet';
-import { useCampaign, useCampaignWrite } from './queries';
+import { QuantitySheet } from './quantity-sheet';
+import { useCampaign, usePledges } from './queries';
 import { useCampaignText } from './texts';
 
-/** What waits for the owner comes first; every other pledge stands under its item. */
-function ItemsAndPledges({ campaign }: { campaign: Campaign }): ReactNode {
+function CampaignDetail({ campaign }: { campaign: Campaign }): ReactNode {
   const t = useCampaignText();
-  const { id } = campaign;
-  const pledges = usePagedList(
-    ['campaigns', 'pledges', id],
-    (cursor) => call(pledgeApi.ofCampaign, { params: { id }, query: { cursor, limit: 100 } }),
-    { ...followsThreads, subscribed: useIsFocused() },
-  );
-  useEffect(() => {
-    if (!pledges.error) pledges.loadMore();
-  }, [pledges]);
-  const waiting = pledges.items.filter(({ actions }) => actions.includes('accept'));
+  const online = useOnline();
+  const { id, items, actions } = campaign;
+  const isOwn = campaign.ownerId === useUserId();
+  const pledges = usePledges(id);
+  const list = useRef<FlashListRef<DetailRow>>(null);
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+  // Sheets live here, because a row is reused for another item when the list shifts.
+  const [sheet, setSheet] = useState<{ action: ItemAction | 'addItem'; itemId?: string }>();
+  const sheetItem = items.find((item) => item.id === sheet?.itemId);
+  const close = (): void => setSheet(undefined);
+
+  const known = pledges.data ?? [];
+  const rows = isOwn ? ownerRows(campaign, known, unfolded) : donorRows(campaign, known);
+  const toggle = (name: string): void =>
+    setUnfolded(unfolded.includes(name) ? unfolded.filter((other) => other !== name) : [...unfolded, name]);
+  const jumpTo = (queue: Queue): void => {
+    const index = rows.findIndex(({ key }) => key === queue);
+    if (index >= 0) void list.current?.scrollToIndex({ index, animated: true });
+  };
+
+  const draw = (row: DetailRow): ReactNode => {
+    switch (row.kind) {
+      case 'heading':
+        return (
+          <Text role="heading" size="heading" style={{ marginTop: space.lg }}>
+            {t(row.section)}
+          </Text>
+        );
+      case 'pledge':
+        return (
+          <View style={row.isNested && { marginLeft: space.lg }}>
+            {/* The key keeps one pledge's question or failure from passing to the next. */}
+            <PledgeCard key={row.pledge.id} pledge={row.pledge} open={row.open} />
+          </View>
+        );
+      case 'fold':
+        return (
+          <Button
+            pill
+            variant="plain"
+            label={unfolded.includes(row.queue) ? t('showFewer') : t('showAll', { number: row.total })}
+            onPress={() => {
+              toggle(row.queue);
+              if (unfolded.includes(row.queue)) jumpTo(row.queue);
+            }}
+          />
+        );
+      case 'item':
+        return (
+          <ItemRow
+            campaign={campaign}
+            item={row.item}
+            pledges={row.pledges}
+            isUnfolded={unfolded.includes(row.key)}
+            onToggle={() => toggle(row.key)}
+            onAction={(action) => setSheet({ action, itemId: row.item.id })}
+          />
+        );
+    }
+  };
+
   return (
     <>
-      <Loading query={pledges} skeleton={[]} />
-      {waiting.length > 0 && (
-        <Text role="heading" size="heading">
-          {t('waiting', { number: waiting.length })}
-        </Text>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => <View style={{ paddingTop: space.sm }}>{draw(item)}</View>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: space.xl }}
+        ListHeaderComponent={
+          <Stack>
+            <CampaignHeader campaign={campaign} pledges={isOwn ? pledges.data : undefined} onQueue={jumpTo} />
+            {!pledges.data && <Loading query={pledges} skeleton={isOwn ? [80] : []} />}
+          </Stack>
+        }
+        ListFooterComponent={
+          actions.includes('edit') && items.length < campaignLimits.items.max ? (
+            <Button
+              variant="secondary"
+              icon="plus"
+              label={t('addItem')}
+              disabled={!online}
+              onPress={() => setSheet({ action: 'addItem' })}
+              style={{ marginTop: space.md }}
+            />
+          ) : null
+        }
+      />
+      {sheet?.action === 'addItem' ? (
+        <QuantitySheet
+          action="addItem"
+          onClose={close}
+          send={(body, options) => call(campaignApi.addItem, { params: { id }, body }, options)}
+        />
+      ) : (
+        sheet &&
+        sheetItem && <ItemSheet campaignId={id} item={sheetItem} action={sheet.action} onClose={close} />
       )}
-      {waiting.map((pledge) => (
-        <PledgeCard key={pledge.id} pledge={pledge} />
-      ))}
-      <Text role="heading" size="heading">
-        {t('items')}
-      </Text>
-      {campaign.items.map((item) => (
-        <Stack key={item.id} gap="sm">
-          <ItemRow campaign={campaign} item={item} />
-          {pledges.items
-            .filter((pledge) => pledge.campaignItemId === item.id && !waiting.includes(pledge))
-            .map((pledge) => (
-              <PledgeCard key={pledge.id} pledge={pledge} />
-            ))}
-        </Stack>
-      ))}
     </>
   );
 }
 
-export function CampaignScreen({ navigation, route: { params } }: ScreenProps<'Campaign'>): ReactNode {
+export function CampaignScreen({ route: { params } }: ScreenProps<'Campaign'>): ReactNode {
   const t = useCampaignText();
-  const format = useFormat();
-  const refusalText = useRefusalText();
-  const disabled = !useOnline();
   const query = useCampaign(params.id);
   const campaign = query.data;
-  const [sheet, setSheet] = useState<'addItem' | 'end'>();
-  const close = (): void => setSheet(undefined);
-  const ending = useCampaignWrite((_: undefined, options) => call(campaignApi.end, { params }, options));
-  const isEditable = campaign?.actions.includes('edit');
-  const footer = isEditable && (
-    <>
-      <FieldError message={refusalText(ending.error)} />
-      <Row wrap>
-        <Button
-          variant="secondary"
-          label={t('edit')}
-          disabled={disabled}
-          onPress={() => navigation.navigate('EditCampaign', params)}
-          style={{ flexGrow: 1 }}
-        />
-        <Button
-          variant="danger"
-          label={t('end')}
-          disabled={disabled}
-          busy={ending.isPending}
-          onPress={() => setSheet('end')}
-          style={{ flexGrow: 1 }}
-        />
-      </Row>
-    </>
-  );
   return (
-    <Screen title={t('campaign')} headerRight={<UnreadButton />} footer={footer}>
+    <Screen
+      fixed
+      title={t('campaign')}
+      headerRight={<UnreadButton />}
+      footer={campaign?.actions.includes('edit') && <OwnerBar key={campaign.id} id={campaign.id} />}
+    >
       <Loading query={query} skeleton={[48, 56, 200]} />
-      {campaign && (
-        <>
-          {campaign.coverPhoto && <Gallery photoKeys={[campaign.coverPhoto]} />}
-          <Text size="title">{campaign.title}</Text>
-          <Progress campaign={campaign} />
-          <Text size="small" color="muted">
-            {[
-              campaign.owner.displayName,
-              campaign.location.label,
-              t('endsOn', { day: format.day(campaign.endAt) }),
-            ].join(' · ')}
-          </Text>
-          {campaign.goal ? <Text selectable>{campaign.goal}</Text> : null}
-          <ItemsAndPledges campaign={campaign} />
-          {isEditable && campaign.items.length < campaignLimits.items.max && (
-            <Button
-              variant="plain"
-              icon="plus"
-              label={t('addItem')}
-              disabled={disabled}
-              onPress={() => setSheet('addItem')}
-            />
-          )}
-        </>
-      )}
-      {sheet === 'addItem' && (
-        <QuantitySheet
-          action={sheet}
-          onClose={close}
-          send={(body, options) => call(campaignApi.addItem, { params, body }, options)}
-        />
-      )}
-      {sheet === 'end' && (
-        <Confirm
-          question={t('endQuestion')}
-          consequence={t('endConsequence')}
-          action={{ label: t('end'), variant: 'danger' }}
-          onConfirm={() => ending.mutate(undefined)}
-          onClose={close}
-        />
-      )}
+      {campaign && <CampaignDetail key={campaign.id} campaign={campaign} />}
     </Screen>
   );
 }

@@ -1,54 +1,76 @@
-import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useMemo } from 'react';
+import type { ItemInput } from '@free-goods/domain/campaigns';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useState } from 'react';
+import { ApiError } from '../../api';
+import { useErrorText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { Loading, Screen } from '../../ui';
-import { storedFor, useUserId } from '../session';
+import { Button, Loading, Notice, Screen, Skeleton, Text } from '../../ui';
+import { useDraft } from '../forms';
 import { CampaignForm } from './campaign-form';
-import { type CampaignValues, valuesOf } from './form-values';
+import { type CampaignValues, linesOf, unlaunchedItems } from './campaign-subject';
 import { useCampaign } from './queries';
 import { useCampaignText } from './texts';
 
 const FORM_SKELETON = [72, 96, 72, 200];
 
-export function NewCampaignScreen({ navigation }: ScreenProps<'NewCampaign'>): ReactNode {
+export const NewCampaignScreen = observer(function NewCampaignScreen({
+  navigation,
+}: ScreenProps<'NewCampaign'>): ReactNode {
   const t = useCampaignText();
-  const userId = useUserId();
-  const draft = useMemo(() => storedFor<CampaignValues>(userId, 'campaign-draft'), [userId]);
-  const query = useQuery({
-    queryKey: ['campaignDraft'],
-    queryFn: async () => (await draft.read()) ?? valuesOf(),
-    gcTime: 0,
-    networkMode: 'always',
-  });
-  if (!query.data)
+  const draft = useDraft<CampaignValues>('campaign', 'new');
+  const [tooLate, setTooLate] = useState<{ id: string; items: ItemInput[] }>();
+  const open = (id: string): void => navigation.replace('Campaign', { id });
+  if (tooLate)
+    return (
+      <Screen
+        title={t('newCampaign')}
+        footer={<Button label={t('openCampaign')} onPress={() => open(tooLate.id)} />}
+      >
+        <Notice tone="wait" message={t('launchedEarlier')} />
+        <Text selectable>{linesOf(tooLate.items)}</Text>
+      </Screen>
+    );
+  if (!draft.opening)
     return (
       <Screen title={t('newCampaign')}>
-        <Loading query={query} skeleton={FORM_SKELETON} />
+        <Skeleton heights={FORM_SKELETON} />
       </Screen>
     );
   return (
     <CampaignForm
-      values={query.data}
+      key={draft.opening.round}
       draft={draft}
-      onSaved={({ id }) => navigation.replace('Campaign', { id })}
+      onSaved={(campaign, values) => {
+        const items = unlaunchedItems(campaign, values);
+        if (items) setTooLate({ id: campaign.id, items });
+        else open(campaign.id);
+      }}
     />
   );
-}
+});
 
-export function EditCampaignScreen({ navigation, route }: ScreenProps<'EditCampaign'>): ReactNode {
+export const EditCampaignScreen = observer(function EditCampaignScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'EditCampaign'>): ReactNode {
   const t = useCampaignText();
-  const query = useCampaign(route.params.id);
-  if (!query.data)
+  const errorText = useErrorText();
+  const query = useCampaign(params.id);
+  const draft = useDraft<CampaignValues>('campaign', `edit/${params.id}`);
+  if (query.data?.actions.includes('edit') && draft.opening)
     return (
-      <Screen title={t('editCampaign')}>
-        <Loading query={query} skeleton={FORM_SKELETON} />
-      </Screen>
+      <CampaignForm
+        key={draft.opening.round}
+        draft={draft}
+        campaign={query.data}
+        onSaved={({ id }) => navigation.popTo('Campaign', { id })}
+      />
     );
   return (
-    <CampaignForm
-      campaign={query.data}
-      values={valuesOf(query.data)}
-      onSaved={({ id }) => navigation.popTo('Campaign', { id })}
-    />
+    <Screen title={t('editCampaign')}>
+      <Loading query={query} skeleton={FORM_SKELETON}>
+        {draft.opening && <Notice tone="neutral" message={errorText(new ApiError('WRONG_STATE'))} />}
+      </Loading>
+    </Screen>
   );
-}
+});

@@ -1,10 +1,11 @@
-import { type Pledge, type PledgeAction, pledgeApi } from '@free-goods/domain/campaigns';
+import { type Pledge, type PledgeAction, type PledgeState, pledgeApi } from '@free-goods/domain/campaigns';
 import type { Thread } from '@free-goods/domain/chat';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { call, followsThreads, useOnline } from '../../api';
-import { Button, Card, Confirm, FieldError, Loading, Row, Tag, Text } from '../../ui';
+import { Button, Card, IconButton, Loading, Row, Stack, Tag, Text, useColors } from '../../ui';
+import { ConfirmWrite, WriteFailure } from '../forms';
 import { useUserId } from '../session';
 import { useRefusalText } from './quantity-sheet';
 import { useCampaignWrite } from './queries';
@@ -18,58 +19,103 @@ const tones = {
   cancelled: 'neutral',
 } as const;
 
-/** `inThread` swaps the way to the thread for the way to the campaign. */
-export function PledgeCard({ pledge, inThread }: { pledge: Pledge; inThread?: boolean }): ReactNode {
+interface Props {
+  pledge: Pledge;
+  /** How many of its item are still needed, where that is known. */
+  open?: number;
+  /** Swaps the way to the thread for the way to the campaign. */
+  inThread?: boolean;
+}
+
+interface Decision {
+  action: PledgeAction;
+  /** The state that was on screen at the tap. */
+  from: PledgeState;
+}
+
+export function PledgeCard({ pledge: listed, open, inThread }: Props): ReactNode {
   const t = useCampaignText();
   const refusalText = useRefusalText();
   const navigation = useNavigation();
   const online = useOnline();
-  const isOwn = pledge.donorId === useUserId();
+  const { actionSoft } = useColors();
+  const isOwn = listed.donorId === useUserId();
   const [asked, setAsked] = useState<PledgeAction>();
-  const decision = useCampaignWrite((action: PledgeAction, options) =>
-    call(pledgeApi[action], { params: { id: pledge.id } }, options),
+  const decision = useCampaignWrite(({ action }: Decision, { idempotencyKey }) =>
+    // A step whose reply was lost keeps its key, and the next step must not share it.
+    call(pledgeApi[action], { params: { id: listed.id } }, { idempotencyKey: `${idempotencyKey}-${action}` }),
   );
+  const overtaken = decision.variables?.from !== listed.state;
+  // The answer shows at once, while a long list is still being read again.
+  const pledge = decision.data && !overtaken ? decision.data : listed;
+  const decide = (action: PledgeAction): void => decision.mutate({ action, from: listed.state });
   const what = `${pledge.quantity} × ${pledge.itemName}`;
+  const who = isOwn ? pledge.campaignTitle : pledge.donor.displayName;
+  const isTooMany = pledge.actions.includes('accept') && open !== undefined && pledge.quantity > open;
+
+  const way = inThread ? (
+    <Button
+      pill
+      variant="secondary"
+      label={t('campaign')}
+      onPress={() => navigation.navigate('Campaign', { id: pledge.campaignId })}
+    />
+  ) : (
+    <IconButton
+      icon="message"
+      label={t('message')}
+      onPress={() => navigation.navigate('Thread', { id: pledge.threadId })}
+      style={{ backgroundColor: actionSoft }}
+    />
+  );
   return (
-    <Card gap="sm">
-      <Row>
-        <Text bold style={{ flex: 1 }}>
-          {what}
+    <Card gap="sm" role="group" aria-label={`${what}, ${who}`}>
+      <Row style={{ alignItems: 'flex-start' }}>
+        <Stack gap="xs" style={{ flex: 1 }}>
+          <Text bold>{what}</Text>
+          <Row wrap>
+            <Tag label={t(pledge.state)} tone={tones[pledge.state]} />
+            <Text size="small" color="muted" style={{ flexShrink: 1 }}>
+              {who}
+            </Text>
+          </Row>
+        </Stack>
+        {way}
+      </Row>
+      {isTooMany && !decision.error && (
+        <Text size="small" color="onWaitSoft">
+          {t('onlyNeeded', { open })}
         </Text>
-        <Tag label={t(pledge.state)} tone={tones[pledge.state]} />
-      </Row>
-      <Text size="small" color="muted">
-        {isOwn ? pledge.campaignTitle : pledge.donor.displayName}
-      </Text>
-      <FieldError message={refusalText(decision.error)} />
-      <Row wrap>
-        {pledge.actions.map((action) => (
-          <Button
-            key={action}
-            pill
-            label={t(action)}
-            variant={action === 'accept' || action === 'receive' ? 'primary' : 'plain'}
-            disabled={!online || decision.isPending}
-            onPress={() => (action === 'accept' ? decision.mutate(action) : setAsked(action))}
-          />
-        ))}
-        <Button
-          pill
-          variant="secondary"
-          label={t(inThread ? 'campaign' : 'message')}
-          onPress={() =>
-            inThread
-              ? navigation.navigate('Campaign', { id: pledge.campaignId })
-              : navigation.navigate('Thread', { id: pledge.threadId })
-          }
+      )}
+      {decision.isError && (
+        <WriteFailure
+          error={decision.error}
+          message={refusalText(decision.error)}
+          overtaken={overtaken}
+          onRetry={() => decision.mutate(decision.variables)}
         />
-      </Row>
+      )}
+      {pledge.actions.length > 0 && (
+        <Row wrap>
+          {pledge.actions.map((action) => (
+            <Button
+              key={action}
+              pill
+              label={t(action)}
+              variant={(action === 'accept' && !isTooMany) || action === 'receive' ? 'primary' : 'plain'}
+              disabled={!online || decision.isPending}
+              onPress={() => (action === 'accept' ? decide(action) : setAsked(action))}
+              style={{ flexGrow: 1 }}
+            />
+          ))}
+        </Row>
+      )}
       {asked && (
-        <Confirm
-          question={what}
+        <ConfirmWrite
+          question={`${what} · ${who}`}
           consequence={t('final')}
           action={{ label: t(asked) }}
-          onConfirm={() => decision.mutate(asked)}
+          onConfirm={() => decide(asked)}
           onClose={() => setAsked(undefined)}
         />
       )}

@@ -1,8 +1,8 @@
 import { campaignLimits, type ItemInput, itemInput } from '@free-goods/domain/campaigns';
 import type { Limits } from '@free-goods/domain/text';
 import { type ReactNode, useState } from 'react';
-import { ApiError } from '../../api';
-import { useErrorText, useFieldText } from '../../i18n';
+import { ApiError, isPassing, useOnline } from '../../api';
+import { useCommonText, useErrorText, useFieldText } from '../../i18n';
 import { Button, Sheet, TextField } from '../../ui';
 import { useCampaignWrite } from './queries';
 import { useCampaignText } from './texts';
@@ -22,6 +22,7 @@ interface Props<Result> {
   /** Without one, the sheet asks for it. */
   itemName?: string;
   limits?: Limits;
+  hint?: string;
   send(item: ItemInput, options: { idempotencyKey: string }): Promise<Result>;
   onDone?(result: Result): void;
   onClose(): void;
@@ -32,6 +33,7 @@ export function QuantitySheet<Result>({
   action,
   itemName,
   limits = campaignLimits.quantity,
+  hint,
   send,
   onDone,
   onClose,
@@ -39,6 +41,8 @@ export function QuantitySheet<Result>({
   const t = useCampaignText();
   const fieldText = useFieldText();
   const refusalText = useRefusalText();
+  const common = useCommonText();
+  const online = useOnline();
   const [name, setName] = useState(itemName ?? '');
   const [typed, setTyped] = useState(String(action === 'reduce' ? limits.max : limits.min));
   const [tried, setTried] = useState(false);
@@ -52,7 +56,7 @@ export function QuantitySheet<Result>({
   const fits = Number.isInteger(quantity) && limits.min <= quantity && quantity <= limits.max;
   const submit = (): void => {
     setTried(true);
-    if (fits && !nameError) write.mutate({ name, quantityNeeded: quantity });
+    if (fits && !nameError && online && !write.isPending) write.mutate({ name, quantityNeeded: quantity });
   };
   return (
     <Sheet title={itemName ?? t(action)} onClose={onClose}>
@@ -66,6 +70,7 @@ export function QuantitySheet<Result>({
       )}
       <TextField
         label={t('quantity')}
+        hint={hint}
         inputMode="numeric"
         selectTextOnFocus
         value={typed}
@@ -73,7 +78,12 @@ export function QuantitySheet<Result>({
         onSubmitEditing={submit}
         error={tried && !fits ? t('between', limits) : refusalText(write.error)}
       />
-      <Button label={t(action)} busy={write.isPending} onPress={submit} />
+      <Button
+        label={write.error && isPassing(write.error) ? common('retry') : t(action)}
+        disabled={!online}
+        busy={write.isPending}
+        onPress={submit}
+      />
     </Sheet>
   );
 }

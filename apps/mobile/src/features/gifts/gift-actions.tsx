@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
 import { call, isPassing, newId, useOnline } from '../../api';
-import { useErrorText } from '../../i18n';
-import { Button, Confirm, Notice, Row } from '../../ui';
+import { Button, Row } from '../../ui';
+import { ConfirmWrite, WriteFailure } from '../forms';
 import { noteGiftChange } from './queries';
 import { useGiftText } from './texts';
 
@@ -30,7 +30,6 @@ const order = Object.keys(variants) as GiftAction[];
 /** The buttons for what the server allows this viewer, out of `only` if that is given. */
 export function GiftActions({ gift, only = order }: { gift: Gift; only?: GiftAction[] }): ReactNode {
   const t = useGiftText();
-  const errorText = useErrorText();
   const navigation = useNavigation();
   const online = useOnline();
   const [asked, setAsked] = useState<Request & { action: Step }>();
@@ -63,7 +62,13 @@ export function GiftActions({ gift, only = order }: { gift: Gift; only?: GiftAct
 
   return (
     <>
-      {request.error && <Notice tone="danger" message={errorText(request.error)} />}
+      {request.isError && (
+        <WriteFailure
+          error={request.error}
+          overtaken={request.variables.version !== gift.version}
+          onRetry={() => request.mutate(request.variables)}
+        />
+      )}
       {actions.length > 0 && (
         <Row wrap>
           {actions.map((action) => (
@@ -80,7 +85,7 @@ export function GiftActions({ gift, only = order }: { gift: Gift; only?: GiftAct
         </Row>
       )}
       {asked && (
-        <Confirm
+        <ConfirmWrite
           question={t(`${asked.action}Question`)}
           consequence={t(`${asked.action}Consequence`)}
           action={{ label: t(asked.action), variant: asked.action === 'withdraw' ? 'danger' : 'primary' }}

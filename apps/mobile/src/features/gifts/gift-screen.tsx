@@ -3,12 +3,14 @@ import type { Gift } from '@free-goods/domain/gifts';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
+import { useOnline } from '../../api';
 import { useFormat } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Card, Icon, Loading, Row, Screen, Tag, Text } from '../../ui';
+import { Button, Card, Icon, Loading, Notice, Row, Screen, Tag, Text } from '../../ui';
 import { UnreadButton } from '../chat';
 import { Gallery } from '../photos';
-import { usePlace } from '../places';
+import { AreaMap, usePlace } from '../places';
+import { useUserId } from '../session';
 import { GiftActions } from './gift-actions';
 import { StateTag } from './gift-rows';
 import { GiftStatus } from './gift-status';
@@ -38,6 +40,7 @@ const Facts = observer(function Facts({ gift: { location, owner, actions } }: { 
           {[location.label, distance].filter(Boolean).join(' · ')}
         </Text>
       </Row>
+      <AreaMap location={location} />
       {actions.includes('reserve') && (
         <Text size="small" color="muted">
           {t('addressLater')}
@@ -55,13 +58,31 @@ const Facts = observer(function Facts({ gift: { location, owner, actions } }: { 
   );
 });
 
-export function GiftScreen({ route }: ScreenProps<'Gift'>): ReactNode {
+export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNode {
   const t = useGiftText();
   const query = useGift(route.params.id);
   const gift = query.data;
+  const online = useOnline();
+  const isOwn = gift?.ownerId === useUserId();
+  const isFresh = isOwn && route.params.justPublished && gift?.state === 'available';
   const footer = gift && (
     <>
       <GiftStatus gift={gift} />
+      {isFresh && (
+        <Button
+          icon="plus"
+          label={t('giveAnother')}
+          disabled={!online}
+          onPress={() => navigation.replace('NewGift')}
+        />
+      )}
+      {isOwn && gift.state === 'withdrawn' && (
+        <Button
+          label={t('offerAgain')}
+          disabled={!online}
+          onPress={() => navigation.replace('NewGift', { again: gift.id })}
+        />
+      )}
       <GiftActions key={gift.id} gift={gift} />
     </>
   );
@@ -70,6 +91,7 @@ export function GiftScreen({ route }: ScreenProps<'Gift'>): ReactNode {
       <Loading query={query} skeleton={[270, 56, 120]} />
       {gift && (
         <>
+          {isFresh && <Notice tone="action" message={t('published')} />}
           <Gallery photoKeys={gift.photos} />
           <Row wrap>
             <StateTag state={gift.state} />

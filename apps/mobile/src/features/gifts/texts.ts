@@ -56,6 +56,13 @@ export const useGiftText = defineTexts('gifts', {
     it: 'Questo regalo non è più disponibile.',
     de: 'Dieses Geschenk ist nicht mehr zu haben.',
   },
+  published: {
+    en: 'Published. You get a message when someone reserves it.',
+    it: 'Pubblicato. Riceverai un messaggio quando qualcuno lo prenota.',
+    de: 'Veröffentlicht. Du bekommst eine Nachricht, sobald es jemand reserviert.',
+  },
+  giveAnother: { en: 'Give another', it: 'Regala qualcos’altro', de: 'Noch etwas verschenken' },
+  offerAgain: { en: 'Offer again', it: 'Offri di nuovo', de: 'Erneut anbieten' },
   addressLater: {
     en: 'You see the street, if there is one, once you reserve.',
     it: 'Vedrai la via, se indicata, dopo la prenotazione.',

@@ -1,73 +1,53 @@
-import { conditions, giftLimits } from '@free-goods/domain/gifts';
+import { conditions, type Gift, giftLimits } from '@free-goods/domain/gifts';
 import { lengthOf } from '@free-goods/domain/text';
-import { useIsMutating } from '@tanstack/react-query';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Controller } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
-import { isPassing, useOnline } from '../../api';
-import { useCommonText, useErrorText, useFieldText } from '../../i18n';
-import { Button, Confirm, Notice, Screen, Segmented, Stack, Text, TextField } from '../../ui';
-import { UnreadButton } from '../chat';
+import { useFieldText } from '../../i18n';
+import { Segmented, Stack, Text, TextField } from '../../ui';
+import { type Draft, DraftScreen, useDraftForm } from '../forms';
 import { useGiftText } from '../gifts';
-import { ADDING_PHOTOS, PhotoField } from '../photos';
+import { PhotoField } from '../photos';
 import { LocationField } from '../places';
+import { type GiftValues, giftSubject, valuesOf } from './gift-subject';
 import { useText } from './texts';
-import { type GiftFormOptions, useGiftForm } from './use-gift-form';
 
-export function GiftForm(options: GiftFormOptions): ReactNode {
-  const { draft, gift } = options;
+interface Props {
+  draft: Draft<GiftValues>;
+  /** What the form starts from. */
+  gift?: Gift;
+  isEdit?: boolean;
+  onSaved(gift: Gift): void;
+}
+
+export function GiftForm({ draft, gift, isEdit, onSaved }: Props): ReactNode {
   const t = useText();
   const giftText = useGiftText();
-  const common = useCommonText();
-  const errorText = useErrorText();
   const fieldText = useFieldText();
-  const online = useOnline();
-  const addingPhotos = useIsMutating({ mutationKey: ADDING_PHOTOS }) > 0;
   const scroll = useRef<ScrollView>(null);
-  const [asking, setAsking] = useState(false);
-  const {
-    form: {
-      control,
-      formState: { errors },
+  const { form, sending, submit } = useDraftForm({
+    subject: giftSubject,
+    draft,
+    initial: valuesOf(gift, draft.opening?.lastLocation),
+    editing: isEdit ? gift : undefined,
+    onSaved,
+    onInvalid({ photos, description }): void {
+      if (photos) scroll.current?.scrollTo({ y: 0 });
+      else form.setFocus(description ? 'description' : 'location');
     },
-    sending,
-    submit,
-  } = useGiftForm(options, () => scroll.current?.scrollTo({ y: 0 }));
-  const canRetry = sending.isError && isPassing(sending.error);
-
-  const footer = (
-    <>
-      {sending.error && (
-        <Notice tone="danger" message={canRetry ? t('uploadFailed') : errorText(sending.error)} />
-      )}
-      <Button
-        label={canRetry ? common('retry') : t(gift ? 'save' : 'publish')}
-        busy={sending.isPending}
-        disabled={!online || addingPhotos}
-        onPress={submit}
-      />
-    </>
-  );
+  });
+  const { control } = form;
+  const { errors } = form.formState;
 
   return (
-    <Screen
-      title={t(gift ? 'editGift' : 'newGift')}
-      headerRight={<UnreadButton />}
-      footer={footer}
+    <DraftScreen
+      title={t(isEdit ? 'editGift' : 'newGift')}
+      submitLabel={t(isEdit ? 'save' : 'publish')}
+      draft={draft}
+      sending={sending}
+      onSubmit={submit}
       scrollRef={scroll}
     >
-      {draft.opening?.values && (
-        <Notice
-          tone="neutral"
-          message={t('draftKept')}
-          action={{
-            label: t('discard'),
-            variant: 'secondary',
-            disabled: sending.isPending,
-            onPress: () => setAsking(true),
-          }}
-        />
-      )}
       <Controller
         control={control}
         name="photos"
@@ -133,15 +113,6 @@ export function GiftForm(options: GiftFormOptions): ReactNode {
           />
         )}
       />
-      {asking && (
-        <Confirm
-          question={t('discardQuestion')}
-          consequence={t('discardConsequence')}
-          action={{ label: t('discard'), variant: 'danger' }}
-          onConfirm={() => draft.startAgain()}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </Screen>
+    </DraftScreen>
   );
 }

@@ -4,11 +4,6 @@ export const useText = defineTexts('give', {
   newGift: { en: 'New gift', it: 'Nuovo regalo', de: 'Neues Geschenk' },
   editGift: { en: 'Edit gift', it: 'Modifica regalo', de: 'Geschenk bearbeiten' },
   photos: { en: 'Photos', it: 'Foto', de: 'Fotos' },
-  uploadFailed: {
-    en: "This couldn't be sent. Your draft is kept.",
-    it: 'Invio non riuscito. La bozza è al sicuro.',
-    de: 'Das Senden hat nicht geklappt. Dein Entwurf bleibt erhalten.',
-  },
   description: { en: 'Description', it: 'Descrizione', de: 'Beschreibung' },
   descriptionExample: {
     en: 'What is it, and what should the next owner know?',
@@ -19,18 +14,6 @@ export const useText = defineTexts('give', {
   where: { en: 'Where is it?', it: 'Dove si trova?', de: 'Wo ist es?' },
   publish: { en: 'Publish', it: 'Pubblica', de: 'Veröffentlichen' },
   save: { en: 'Save', it: 'Salva', de: 'Speichern' },
-  draftKept: {
-    en: 'This is your saved draft.',
-    it: 'Questa è la tua bozza salvata.',
-    de: 'Das ist dein gespeicherter Entwurf.',
-  },
-  discard: { en: 'Start again', it: 'Ricomincia', de: 'Neu anfangen' },
-  discardQuestion: { en: 'Discard the draft?', it: 'Eliminare la bozza?', de: 'Entwurf verwerfen?' },
-  discardConsequence: {
-    en: 'What you entered and its photos are lost.',
-    it: 'Ciò che hai scritto e le foto vanno persi.',
-    de: 'Deine Eingaben und Fotos gehen verloren.',
-  },
   privacy: {
     en: 'Only the person who reserves sees the street. Others see the town and a rough position.',
     it: 'Solo chi prenota vede la via. Gli altri vedono la località e una posizione approssimativa.',

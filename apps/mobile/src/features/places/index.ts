@@ -1,3 +1,4 @@
+export { AreaMap } from './area-map';
 export { useGeoService } from './hooks';
 export { type LocationDraft, locationDraftOf, withTypedTown } from './location-draft';
 export { LocationField } from './location-field';

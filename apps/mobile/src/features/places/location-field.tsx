@@ -6,7 +6,7 @@ import { useFieldText } from '../../i18n';
 import { Icon, radius, Stack, space, Text, TextField, useColors } from '../../ui';
 import { useGeoService, useTownMatches } from './hooks';
 import { LocateButton } from './locate-button';
-import { atTown, type LocationDraft, pointOf } from './location-draft';
+import { atTown, type LocationDraft, movedTo, pointOf } from './location-draft';
 import { usePlace } from './place-store';
 import { StreetMap } from './street-map';
 import { useText } from './texts';
@@ -49,7 +49,7 @@ export const LocationField = observer(function LocationField({
   };
   const movePin = async ({ lat, lng }: Point): Promise<void> => {
     const { town } = latest.current;
-    change({ ...latest.current, lat, lng });
+    change(movedTo(latest.current, { lat, lng }));
     const address = await geo.reverse(lat, lng).catch(() => undefined);
     const now = latest.current;
     if (address && now.lat === lat && now.town === town)
@@ -72,7 +72,8 @@ export const LocationField = observer(function LocationField({
   const field = (name: keyof typeof locationLimits) => ({
     label: t(name),
     value: value[name],
-    onChangeText: (text: string) => change({ ...value, [name]: text }),
+    onChangeText: (text: string) =>
+      change({ ...value, [name]: text, isRemembered: value.isRemembered && name === 'town' }),
     error: fieldText(errors?.[name]?.message, locationLimits[name]),
   });
   const town = field('town');
@@ -88,6 +89,11 @@ export const LocationField = observer(function LocationField({
 
   return (
     <Stack>
+      {value.isRemembered && (
+        <Text size="small" color="muted">
+          {t('remembered')}
+        </Text>
+      )}
       <TextField
         {...town}
         ref={townRef}

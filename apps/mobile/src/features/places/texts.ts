@@ -35,4 +35,14 @@ export const useText = defineTexts('places', {
     it: 'Scegli una località dall’elenco o usa la tua posizione, poi sposta il segnaposto',
     de: 'Wähl einen Ort aus der Liste oder nutz deinen Standort und setz dann die Nadel',
   },
+  remembered: {
+    en: 'Same place as last time. Change it if need be.',
+    it: 'Stesso luogo dell’ultima volta. Cambialo se serve.',
+    de: 'Derselbe Ort wie beim letzten Mal. Du kannst ihn ändern.',
+  },
+  approximate: {
+    en: 'Approximate location: somewhere in this circle.',
+    it: 'Posizione approssimativa: dentro questo cerchio.',
+    de: 'Ungefähre Lage: irgendwo in diesem Kreis.',
+  },
 });

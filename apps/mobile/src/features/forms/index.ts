@@ -1,0 +1,6 @@
+export { ConfirmWrite } from './confirm-write';
+export { type Draft, useDraft } from './draft';
+export { DraftScreen } from './draft-screen';
+export type { Subject } from './send-draft';
+export { useDraftForm } from './use-draft-form';
+export { WriteFailure } from './write-failure';
