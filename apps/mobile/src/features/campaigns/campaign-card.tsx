@@ -2,9 +2,11 @@ import { type Campaign, ENDING_SOON_DAYS } from '@free-goods/domain/campaigns';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Row, radius, Stack, space, Tag, Text, Touchable, useColors } from '../../ui';
+import { Card, Icon, Row, radius, Stack, space, Tag, Text, Touchable, useColors } from '../../ui';
 import { Thumbnail } from '../photos';
 import { useCampaignText } from './texts';
+
+const COVER_SIDE = 72;
 
 export function Bar({
   label,
@@ -51,7 +53,9 @@ export function Progress({
 
 export function CampaignCard({ campaign }: { campaign: Campaign }): ReactNode {
   const navigation = useNavigation();
-  const { id, title, coverPhoto, location, progress } = campaign;
+  const { actionSoft } = useColors();
+  const { id, title, coverPhoto, location, progress, items } = campaign;
+  const wanted = items.filter(({ quantityOpen }) => quantityOpen > 0);
   return (
     <Touchable
       label={`${title}, ${location.town}, ${progress}%`}
@@ -60,10 +64,30 @@ export function CampaignCard({ campaign }: { campaign: Campaign }): ReactNode {
     >
       <Card>
         <Row gap="md">
-          {coverPhoto && <Thumbnail photoKey={coverPhoto} side={64} />}
+          {coverPhoto ? (
+            <Thumbnail photoKey={coverPhoto} side={COVER_SIDE} />
+          ) : (
+            <View
+              style={{
+                width: COVER_SIDE,
+                height: COVER_SIDE,
+                alignItems: 'center',
+                justifyContent: 'center',
+                borderRadius: radius.control,
+                backgroundColor: actionSoft,
+              }}
+            >
+              <Icon name="campaign" size={28} color="onActionSoft" />
+            </View>
+          )}
           <Stack gap="xs" style={{ flex: 1 }}>
             <Text bold>{title}</Text>
-            <Text size="small" color="muted">
+            {campaign.state === 'active' && wanted.length > 0 && (
+              <Text size="small" numberOfLines={2}>
+                {wanted.map(({ name, quantityOpen }) => `${quantityOpen}\u00a0×\u00a0${name}`).join(' · ')}
+              </Text>
+            )}
+            <Text size="caption" color="muted">
               {location.town}
             </Text>
           </Stack>

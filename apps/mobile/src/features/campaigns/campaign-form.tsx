@@ -62,6 +62,7 @@ export function CampaignForm({ draft, campaign, onSaved }: Props): ReactNode {
             <TextField
               ref={field.ref}
               label={t(name)}
+              placeholder={t(`${name}Example`)}
               multiline={name === 'goal'}
               style={name === 'goal' && { minHeight: 104, textAlignVertical: 'top' }}
               readOnly={sending.isPending}

@@ -1,7 +1,7 @@
 import { type Campaign, type CampaignItem, type Pledge, pledgeStates } from '@free-goods/domain/campaigns';
 
 /** The pledges that wait for the owner, by the state that they wait in. */
-export const queues = { toAccept: 'pending', toReceive: 'accepted' } as const;
+const queues = { toAccept: 'pending', toReceive: 'accepted' } as const;
 export type Queue = keyof typeof queues;
 export const queueNames = Object.keys(queues) as Queue[];
 

@@ -41,12 +41,7 @@ function ItemField({ form, index, isUnclear, onEnter, onRemove }: RowProps): Rea
   return (
     <Stack gap="xs">
       <Row>
-        <Input
-          {...propsOf(name)}
-          label={t('itemNumber', number)}
-          placeholder={t('item')}
-          style={{ flex: 1, minWidth: 0 }}
-        />
+        <Input {...propsOf(name)} label={t('itemNumber', number)} style={{ flex: 1, minWidth: 0 }} />
         <Input
           {...propsOf(quantity)}
           label={t('quantityNumber', number)}
@@ -105,6 +100,20 @@ export function ItemFields({ form }: { form: UseFormReturn<CampaignValues> }): R
         {t('items')}
       </Text>
       {pasted && <Notice tone="action" message={t('pasted', { number: pasted.length })} />}
+      <Row
+        aria-hidden
+        style={{
+          justifyContent: 'space-between',
+          paddingRight: fields.length > 1 ? space.xxl + space.xs : 0,
+        }}
+      >
+        <Text size="small" bold>
+          {t('item')}
+        </Text>
+        <Text size="small" bold>
+          {t('quantity')}
+        </Text>
+      </Row>
       {fields.map(({ id, isUnclear }, index) => (
         <ItemField
           key={id}

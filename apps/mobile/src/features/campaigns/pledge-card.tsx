@@ -19,6 +19,8 @@ const tones = {
   cancelled: 'neutral',
 } as const;
 
+const variants = { accept: 'primary', receive: 'secondary', decline: 'plain', cancel: 'plain' } as const;
+
 interface Props {
   pledge: Pledge;
   /** How many of its item are still needed, where that is known. */
@@ -102,7 +104,7 @@ export function PledgeCard({ pledge: listed, open, inThread }: Props): ReactNode
               key={action}
               pill
               label={t(action)}
-              variant={(action === 'accept' && !isTooMany) || action === 'receive' ? 'primary' : 'plain'}
+              variant={action === 'accept' && isTooMany ? 'plain' : variants[action]}
               disabled={!online || decision.isPending}
               onPress={() => (action === 'accept' ? decide(action) : setAsked(action))}
               style={{ flexGrow: 1 }}

@@ -22,6 +22,16 @@ export const useCampaignText = defineTexts('campaigns', {
   ended: { en: 'Ended', it: 'Chiusa', de: 'Beendet' },
   title: { en: 'Title', it: 'Titolo', de: 'Titel' },
   goal: { en: 'Goal', it: 'Obiettivo', de: 'Ziel' },
+  titleExample: {
+    en: 'A room for homework',
+    it: 'Una stanza per i compiti',
+    de: 'Ein Raum für Hausaufgaben',
+  },
+  goalExample: {
+    en: 'Who is it for, and what will it make possible?',
+    it: 'Per chi è, e che cosa renderà possibile?',
+    de: 'Für wen ist es, und was wird damit möglich?',
+  },
   cover: { en: 'Cover photo (optional)', it: 'Foto di copertina (facoltativa)', de: 'Titelbild (optional)' },
   privacy: {
     en: 'Only donors whose pledge you accept see the street.',

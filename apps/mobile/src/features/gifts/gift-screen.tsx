@@ -23,6 +23,9 @@ const MAPS_SEARCH = Platform.select({
   default: 'https://www.openstreetmap.org/search?query=',
 });
 
+/** A gift has no title, so a description as short as this is set as one. */
+const TITLE_LENGTH = 80;
+
 const Facts = observer(function Facts({ gift: { location, owner, actions } }: { gift: Gift }): ReactNode {
   const t = useGiftText();
   const format = useFormat();
@@ -97,7 +100,9 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
             <StateTag state={gift.state} />
             <Tag tone="neutral" label={t(gift.condition)} />
           </Row>
-          <Text selectable>{gift.description}</Text>
+          <Text selectable size={gift.description.length <= TITLE_LENGTH ? 'heading' : 'body'}>
+            {gift.description}
+          </Text>
           <Facts gift={gift} />
         </>
       )}

@@ -7,7 +7,9 @@ import { useText } from './texts';
 
 /** The true place is at most 200 m from its public point. */
 const RING_KM = 0.25;
-const HALO_SIDE = 88;
+const MAP_HEIGHT = 168;
+/** Fills the ring, around which a map leaves a tenth of margin. */
+const HALO_SIDE = MAP_HEIGHT / 1.1;
 
 /** Roughly where something is. It takes no gestures, so that the screen scrolls over it. */
 export function AreaMap({ location }: { location: Point }): ReactNode {
@@ -28,7 +30,7 @@ export function AreaMap({ location }: { location: Point }): ReactNode {
   return (
     <Stack gap="xs">
       <StreetMap
-        style={{ height: 168, pointerEvents: 'none' }}
+        style={{ height: MAP_HEIGHT, pointerEvents: 'none' }}
         centre={point}
         radiusKm={RING_KM}
         showsRing
