@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { drawing } from './support/drawings';
-import { button, choosePhotos, expect, field, loseReply, shown, test } from './support/fixtures';
+import { button, choosePhotos, confirm, expect, field, loseReply, shown, test } from './support/fixtures';
 
 async function filledForm(neighbour, options = {}, ...photos) {
   const { page, api } = await neighbour('Giver', options);
@@ -12,7 +12,7 @@ async function filledForm(neighbour, options = {}, ...photos) {
     await expect(button(page, 'Withdraw')).toBeVisible();
     return (await api.get('/me/gifts')).body.items;
   }
-  return { page, ownGifts };
+  return { page, api, ownGifts };
 }
 
 test('a draft survives a restart, is compressed, and a double tap publishes it once', async ({
@@ -118,4 +118,61 @@ test('an edit of a gift that changed meanwhile is refused once, and what was typ
   await button(page, 'Save').click();
   await expect(button(page, 'Withdraw')).toBeVisible();
   expect((await api.get(`/gifts/${id}`)).body.description).toBe('A brass lamp, no bulb');
+});
+
+test('a returning giver needs at most six taps, and finds the last address', async ({ neighbour }) => {
+  const { page, ownGifts } = await filledForm(neighbour);
+  await field(page, 'Street').fill('Via Nassa');
+  await field(page, 'House number').fill('5');
+  await button(page, 'Publish').click();
+  await button(page, 'Give another').click();
+  await expect(field(page, 'Description')).toHaveValue('');
+  await expect(field(page, 'Street')).toHaveValue('Via Nassa');
+
+  await page.goto('/');
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++, true);
+  });
+  await button(page, 'Give').click();
+  await choosePhotos(page);
+  await field(page, 'Description').click();
+  await page.keyboard.type('A radio that hums');
+  await page.getByRole('radio', { name: 'Partly working' }).click();
+  await button(page, 'Publish').click();
+  expect((await ownGifts())[0]).toMatchObject({
+    condition: 'partial',
+    location: { label: 'Via Nassa 5, Lugano' },
+  });
+  // The sixth is the photo, in the system's picker.
+  expect(await page.evaluate(() => window.taps)).toBe(5);
+
+  await button(page, 'Give another').click();
+  await field(page, 'Town').fill('zurigo');
+  await button(page, 'Zurich, ZH, CH').click();
+  await expect(field(page, 'Street')).toHaveValue('');
+});
+
+test('a withdrawn gift is offered again as a new one, and a saved draft stays', async ({ neighbour }) => {
+  const { page, api, ownGifts } = await filledForm(neighbour);
+  const { id, description, photos, location } = await api.publish({ description: 'A wooden kitchen chair' });
+  await page.goto(`/app/gifts/${id}`);
+  await confirm(page, 'Withdraw');
+  await button(page, 'Offer again').click();
+  await button(page, 'Publish').click();
+  expect(await ownGifts()).toMatchObject([
+    { state: 'available', description, photos, location },
+    { state: 'withdrawn', id },
+  ]);
+  await page.goto('/app/give');
+  await expect(field(page, 'Description')).toHaveValue('A brass reading lamp');
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
+});
+
+test("a gift's screen shows its area on a map, without a pin", async ({ neighbour }) => {
+  const { page, api } = await neighbour();
+  await page.goto(`/app/gifts/${(await api.publish()).id}`);
+  await expect(page.getByRole('region', { name: 'Map' })).toBeVisible();
+  await expect(shown(page, 'Approximate location')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Pin' })).toHaveCount(0);
 });
