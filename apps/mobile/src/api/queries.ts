@@ -1,6 +1,7 @@
 import type { Output, Page } from '@free-goods/domain/api';
 import { serverApi } from '@free-goods/domain/server';
 import {
+  QueryCache,
   QueryClient,
   type QueryKey,
   type UseQueryResult,
@@ -9,9 +10,13 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { call } from './client';
-import { isPassing } from './errors';
+import { codeOf, isPassing } from './errors';
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // What was removed, deleted or blocked must not live on in the cache.
+    onError: (error, query) => codeOf(error) === 'NOT_FOUND' && query.setState({ data: undefined }),
+  }),
   defaultOptions: {
     queries: { retry: (failures, error) => failures < 1 && isPassing(error) },
     // A write fails at once when offline. It is never queued behind the user's back.
@@ -46,7 +51,10 @@ export interface PagedList<Item> {
 export function usePagedList<Item extends { id: string }>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
-  { pollMs, ...options }: { pollMs?: number; subscribed: boolean } & Partial<typeof followsThreads>,
+  {
+    pollMs,
+    ...options
+  }: { pollMs?: number; subscribed: boolean; enabled?: boolean } & Partial<typeof followsThreads>,
 ): PagedList<Item> {
   const query = useInfiniteQuery({
     queryKey,

@@ -8,6 +8,8 @@ import { refreshAfterThreadNews } from './queries';
 export function useWrite<Input = void, Result = unknown>(
   send: (input: Input, options: { idempotencyKey: string }) => Promise<Result>,
   onDone?: (result: Result) => void,
+  /** Runs once the server has answered, even with a refusal: that can mean that the screen is out of date. */
+  onAnswered = refreshAfterThreadNews,
 ): UseMutationResult<Result, Error, Input> {
   const unanswered = useRef(new Map<string, string>()).current;
   return useMutation({
@@ -20,7 +22,7 @@ export function useWrite<Input = void, Result = unknown>(
     onSettled(_, error) {
       if (error && isPassing(error)) return;
       unanswered.clear();
-      refreshAfterThreadNews();
+      onAnswered();
     },
   });
 }

@@ -20,6 +20,7 @@ export function linkingFor(serverUrl: string): LinkingOptions<RootParams> {
         NewCampaign: 'campaigns/new',
         EditCampaign: 'campaigns/:id/edit',
         Campaign: 'campaigns/:id',
+        Matches: 'campaigns/:id/matches',
         Messages: 'messages',
         Thread: 'messages/:id',
         Profile: 'profile',

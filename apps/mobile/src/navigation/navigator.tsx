@@ -8,6 +8,7 @@ import {
   CampaignScreen,
   CampaignsScreen,
   EditCampaignScreen,
+  MatchesScreen,
   NewCampaignScreen,
   PledgeThreadCard,
 } from '../features/campaigns';
@@ -58,6 +59,7 @@ const memberScreens = (
     <Stack.Screen name="NewCampaign" component={NewCampaignScreen} />
     <Stack.Screen name="EditCampaign" component={EditCampaignScreen} />
     <Stack.Screen name="Campaign" component={CampaignScreen} />
+    <Stack.Screen name="Matches" component={MatchesScreen} />
     <Stack.Screen name="Messages" component={MessagesScreen} />
     <Stack.Screen name="Thread" component={ThreadRoute} />
     <Stack.Screen name="Profile" component={ProfileScreen} />

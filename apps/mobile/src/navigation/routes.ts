@@ -10,7 +10,9 @@ export type RootParams = {
   Campaigns: undefined;
   NewCampaign: undefined;
   EditCampaign: { id: string };
-  Campaign: { id: string };
+  /** `donate` names the item whose sheet it opens with. */
+  Campaign: { id: string; donate?: string };
+  Matches: { id: string };
   Messages: undefined;
   Thread: { id: string };
   Profile: undefined;

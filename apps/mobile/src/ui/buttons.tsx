@@ -44,6 +44,8 @@ export interface ButtonProps extends TouchableProps {
   icon?: IconName;
   busy?: boolean;
   pill?: boolean;
+  /** Gives way in a tight row, and cuts its label short. */
+  oneLine?: boolean;
 }
 
 const centred: ViewStyle = {
@@ -58,6 +60,7 @@ export function Button({
   icon,
   busy,
   pill,
+  oneLine,
   style,
   disabled,
   ...rest
@@ -74,14 +77,25 @@ export function Button({
       {...rest}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[centred, shape, { backgroundColor: colors[ground], maxWidth: '100%' }, style]}
+      style={[
+        centred,
+        shape,
+        { backgroundColor: colors[ground], maxWidth: '100%', flexShrink: oneLine ? 1 : 0 },
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <Text bold size={pill ? 'small' : 'body'} color={ink} style={{ flexShrink: 1, textAlign: 'center' }}>
+      <Text
+        bold
+        size={pill ? 'small' : 'body'}
+        color={ink}
+        numberOfLines={oneLine ? 1 : undefined}
+        style={{ flexShrink: 1, textAlign: 'center' }}
+      >
         {rest.label}
       </Text>
     </Touchable>

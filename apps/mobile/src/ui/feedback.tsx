@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { useOnline } from '../api';
+import { codeOf, useOnline } from '../api';
 import { useCommonText, useErrorText } from '../i18n';
 import { Button, type ButtonProps } from './buttons';
 import { Illustration } from './illustration';
@@ -118,6 +118,7 @@ export function Loading({ query, skeleton, errorMessage, children }: LoadingProp
     const isMissing = query.isPending || errorMessage !== undefined;
     return isMissing ? <Notice tone="neutral" message={errorMessage ?? t('notStored')} /> : children;
   }
+  if (codeOf(query.error) === 'NOT_FOUND') return <EmptyState message={errorText(query.error)} />;
   if (query.error)
     return (
       <Notice

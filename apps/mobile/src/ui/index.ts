@@ -14,3 +14,4 @@ export * from './segmented';
 export * from './sheet';
 export * from './text';
 export * from './theme';
+export * from './use-settled';

@@ -60,7 +60,6 @@ export function CampaignCard({ campaign }: { campaign: Campaign }): ReactNode {
     <Touchable
       label={`${title}, ${location.town}, ${progress}%`}
       onPress={() => navigation.navigate('Campaign', { id })}
-      style={{ marginBottom: space.sm }}
     >
       <Card>
         <Row gap="md">

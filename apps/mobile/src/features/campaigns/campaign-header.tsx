@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n';
 import { Icon, Row, radius, Stack, space, Text, Touchable, tones, useColors } from '../../ui';
 import { Gallery } from '../photos';
+import { HiddenNotice } from '../safety';
 import { Progress } from './campaign-card';
 import { type Queue, queueNames, waitingIn } from './detail-rows';
 import { useCampaignText } from './texts';
@@ -49,11 +50,11 @@ export function CampaignHeader({ campaign, pledges, onQueue }: Props): ReactNode
   const facts = [
     ['user', t('by', { name: owner.displayName })],
     ['pin', location.label],
-    ['campaign', t(state === 'active' ? 'endsOn' : 'endDate', { day: format.day(endAt) })],
+    ['calendar', t(state === 'active' ? 'endsOn' : 'endDate', { day: format.day(endAt) })],
   ] as const;
   return (
     <Stack gap="lg">
-      {coverPhoto && <Gallery photoKeys={[coverPhoto]} />}
+      {campaign.hidden ? <HiddenNotice /> : coverPhoto && <Gallery photoKeys={[coverPhoto]} />}
       <Text size="title">{title}</Text>
       <Progress campaign={campaign} />
       {pledges && state === 'active' && (

@@ -6,18 +6,21 @@ import { call, useOnline } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, Loading, Screen, Stack, space, Text } from '../../ui';
 import { UnreadButton } from '../chat';
+import { ReportButton } from '../safety';
 import { useUserId } from '../session';
+import { ShareButton } from '../share';
 import { CampaignHeader } from './campaign-header';
 import { type DetailRow, donorRows, ownerRows, type Queue } from './detail-rows';
 import { ItemRow } from './item-row';
 import { type ItemAction, ItemSheet } from './item-sheet';
 import { OwnerBar } from './owner-bar';
+import { OwnerTools } from './owner-tools';
 import { PledgeCard } from './pledge-card';
 import { QuantitySheet } from './quantity-sheet';
 import { useCampaign, usePledges } from './queries';
 import { useCampaignText } from './texts';
 
-function CampaignDetail({ campaign }: { campaign: Campaign }): ReactNode {
+function CampaignDetail({ campaign, donate }: { campaign: Campaign; donate: string | undefined }): ReactNode {
   const t = useCampaignText();
   const online = useOnline();
   const { id, items, actions } = campaign;
@@ -26,7 +29,9 @@ function CampaignDetail({ campaign }: { campaign: Campaign }): ReactNode {
   const list = useRef<FlashListRef<DetailRow>>(null);
   const [unfolded, setUnfolded] = useState<string[]>([]);
   // Sheets live here, because a row is reused for another item when the list shifts.
-  const [sheet, setSheet] = useState<{ action: ItemAction | 'addItem'; itemId?: string }>();
+  const [sheet, setSheet] = useState<{ action: ItemAction | 'addItem'; itemId?: string } | undefined>(
+    donate && actions.includes('donate') ? { action: 'donate', itemId: donate } : undefined,
+  );
   const sheetItem = items.find((item) => item.id === sheet?.itemId);
   const close = (): void => setSheet(undefined);
 
@@ -93,6 +98,7 @@ function CampaignDetail({ campaign }: { campaign: Campaign }): ReactNode {
         ListHeaderComponent={
           <Stack>
             <CampaignHeader campaign={campaign} pledges={isOwn ? pledges.data : undefined} onQueue={jumpTo} />
+            {isOwn && <OwnerTools campaign={campaign} />}
             {!pledges.data && <Loading query={pledges} skeleton={isOwn ? [80] : []} />}
           </Stack>
         }
@@ -127,15 +133,23 @@ export function CampaignScreen({ route: { params } }: ScreenProps<'Campaign'>): 
   const t = useCampaignText();
   const query = useCampaign(params.id);
   const campaign = query.data;
+  const isOwn = campaign?.ownerId === useUserId();
+  const links = (
+    <>
+      {campaign?.state === 'active' && !campaign.hidden && <ShareButton path={`campaigns/${campaign.id}`} />}
+      {campaign && !isOwn && <ReportButton kind="campaign" refId={campaign.id} author={campaign.owner} />}
+      <UnreadButton />
+    </>
+  );
   return (
     <Screen
       fixed
       title={t('campaign')}
-      headerRight={<UnreadButton />}
+      headerRight={links}
       footer={campaign?.actions.includes('edit') && <OwnerBar key={campaign.id} id={campaign.id} />}
     >
       <Loading query={query} skeleton={[48, 56, 200]} />
-      {campaign && <CampaignDetail key={campaign.id} campaign={campaign} />}
+      {campaign && <CampaignDetail key={campaign.id} campaign={campaign} donate={params.donate} />}
     </Screen>
   );
 }

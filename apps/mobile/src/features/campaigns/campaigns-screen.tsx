@@ -1,11 +1,11 @@
 import { campaignApi } from '@free-goods/domain/campaigns';
+import { giftLimits } from '@free-goods/domain/gifts';
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { call, useOnline, usePagedList } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, EmptyState, Loading, Row, Screen } from '../../ui';
+import { Button, List, Row, Screen, SearchField, useSettled } from '../../ui';
 import { UnreadButton } from '../chat';
 import { useBrowse } from '../gifts';
 import { PlacePicker, usePlace } from '../places';
@@ -20,7 +20,10 @@ export const CampaignsScreen = observer(function CampaignsScreen({
   const { radiusKm } = useBrowse();
   const online = useOnline();
   const [filters, setFilters] = useState({ nearMe: false, endingSoon: false });
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed.trim());
   const query = {
+    q,
     ...(filters.nearMe && { ...point, radiusKm }),
     endingSoon: `${filters.endingSoon}` as const,
   };
@@ -43,6 +46,12 @@ export const CampaignsScreen = observer(function CampaignsScreen({
         />
       }
     >
+      <SearchField
+        label={t('search')}
+        value={typed}
+        maxLength={giftLimits.search.max}
+        onChangeText={setTyped}
+      />
       <Row wrap>
         {(['nearMe', 'endingSoon'] as const).map((name) => (
           <Button
@@ -60,17 +69,10 @@ export const CampaignsScreen = observer(function CampaignsScreen({
       {filters.nearMe && !point ? (
         <PlacePicker />
       ) : (
-        <FlashList
-          data={list.items}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <CampaignCard campaign={item} />}
-          onEndReached={list.loadMore}
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <Loading query={list} skeleton={[130, 130]}>
-              {list.items.length === 0 && <EmptyState message={t('empty')} />}
-            </Loading>
-          }
+        <List
+          list={list}
+          empty={q ? t('noMatch', { search: q }) : t('empty')}
+          row={(campaign) => <CampaignCard campaign={campaign} />}
         />
       )}
     </Screen>

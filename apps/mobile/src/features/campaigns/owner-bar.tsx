@@ -2,8 +2,8 @@ import { campaignApi } from '@free-goods/domain/campaigns';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { call, useOnline } from '../../api';
-import { Button, Row } from '../../ui';
-import { ConfirmWrite, WriteFailure } from '../forms';
+import { Button, Confirm, Row } from '../../ui';
+import { WriteFailure } from '../forms';
 import { useCampaignWrite } from './queries';
 import { useCampaignText } from './texts';
 
@@ -40,7 +40,7 @@ export function OwnerBar({ id }: { id: string }): ReactNode {
         />
       </Row>
       {asking && (
-        <ConfirmWrite
+        <Confirm
           question={t('endQuestion')}
           consequence={t('endConsequence')}
           action={{ label: t('end'), variant: 'danger' }}

@@ -4,8 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { call, followsThreads, useOnline } from '../../api';
-import { Button, Card, IconButton, Loading, Row, Stack, Tag, Text, useColors } from '../../ui';
-import { ConfirmWrite, WriteFailure } from '../forms';
+import { useFormat } from '../../i18n';
+import { Button, Card, Confirm, IconButton, Loading, Row, Stack, Tag, Text, useColors } from '../../ui';
+import { WriteFailure } from '../forms';
 import { useUserId } from '../session';
 import { useRefusalText } from './quantity-sheet';
 import { useCampaignWrite } from './queries';
@@ -37,22 +38,22 @@ interface Decision {
 
 export function PledgeCard({ pledge: listed, open, inThread }: Props): ReactNode {
   const t = useCampaignText();
+  const format = useFormat();
   const refusalText = useRefusalText();
   const navigation = useNavigation();
   const online = useOnline();
   const { actionSoft } = useColors();
   const isOwn = listed.donorId === useUserId();
   const [asked, setAsked] = useState<PledgeAction>();
-  const decision = useCampaignWrite(({ action }: Decision, { idempotencyKey }) =>
-    // A step whose reply was lost keeps its key, and the next step must not share it.
-    call(pledgeApi[action], { params: { id: listed.id } }, { idempotencyKey: `${idempotencyKey}-${action}` }),
+  const decision = useCampaignWrite(({ action }: Decision, options) =>
+    call(pledgeApi[action], { params: { id: listed.id } }, options),
   );
   const overtaken = decision.variables?.from !== listed.state;
   // The answer shows at once, while a long list is still being read again.
   const pledge = decision.data && !overtaken ? decision.data : listed;
   const decide = (action: PledgeAction): void => decision.mutate({ action, from: listed.state });
-  const what = `${pledge.quantity} × ${pledge.itemName}`;
-  const who = isOwn ? pledge.campaignTitle : pledge.donor.displayName;
+  const what = `${pledge.quantity} × ${pledge.itemName || t('item')}`;
+  const who = isOwn ? pledge.campaignTitle || t('campaign') : format.name(pledge.donor);
   const isTooMany = pledge.actions.includes('accept') && open !== undefined && pledge.quantity > open;
 
   const way = inThread ? (
@@ -113,7 +114,7 @@ export function PledgeCard({ pledge: listed, open, inThread }: Props): ReactNode
         </Row>
       )}
       {asked && (
-        <ConfirmWrite
+        <Confirm
           question={`${what} · ${who}`}
           consequence={t('final')}
           action={{ label: t(asked) }}

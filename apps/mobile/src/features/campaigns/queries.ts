@@ -1,8 +1,8 @@
 import { type Campaign, campaignApi, type Pledge, pledgeApi } from '@free-goods/domain/campaigns';
 import { useIsFocused } from '@react-navigation/native';
-import { type UseMutationResult, type UseQueryResult, useMutation, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { call, followsThreads, isPassing, newId, queryClient, refreshAfterThreadNews } from '../../api';
+import { type UseQueryResult, useQuery } from '@tanstack/react-query';
+
+import { call, followsThreads, pollEvery, queryClient, refreshAfterThreadNews, useWrite } from '../../api';
 
 const POLL_MS = 4000;
 const PLEDGES_PER_PAGE = 100;
@@ -13,7 +13,7 @@ export function useCampaign(id: string): UseQueryResult<Campaign> {
     queryKey: ['campaigns', 'one', id],
     queryFn: () => call(campaignApi.read, { params: { id } }),
     ...followsThreads,
-    refetchInterval: POLL_MS,
+    refetchInterval: pollEvery(POLL_MS),
     subscribed: useIsFocused(),
   });
 }
@@ -33,7 +33,8 @@ export function usePledges(id: string): UseQueryResult<Pledge[]> {
     queryFn: () => readPledges(id),
     ...followsThreads,
     // A long list is polled less often. News in a pledge's thread refreshes it at once.
-    refetchInterval: ({ state }) => POLL_MS * (1 + Math.floor((state.data?.length ?? 0) / PLEDGES_PER_PAGE)),
+    refetchInterval: ({ state }) =>
+      pollEvery(POLL_MS)() * (1 + Math.floor((state.data?.length ?? 0) / PLEDGES_PER_PAGE)),
     subscribed: useIsFocused(),
   });
 }
@@ -50,19 +51,4 @@ export function noteCampaignChange(campaign?: Campaign): void {
     void queryClient.invalidateQueries({ queryKey });
 }
 
-/** A write that keeps its key until the server has answered, so that repeating it after a lost reply acts once. */
-export function useCampaignWrite<Input, Result>(
-  send: (input: Input, options: { idempotencyKey: string }) => Promise<Result>,
-  onDone?: (result: Result) => void,
-): UseMutationResult<Result, Error, Input> {
-  const key = useRef(newId());
-  return useMutation({
-    mutationFn: (input: Input) => send(input, { idempotencyKey: key.current }),
-    onSuccess: (result) => onDone?.(result),
-    onSettled(_, error) {
-      if (error && isPassing(error)) return;
-      key.current = newId();
-      noteCampaignChange();
-    },
-  });
-}
+export const useCampaignWrite: typeof useWrite = (send, onDone) => useWrite(send, onDone, noteCampaignChange);

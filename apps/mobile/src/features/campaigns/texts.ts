@@ -152,4 +152,32 @@ export const useCampaignText = defineTexts('campaigns', {
     it: 'Non hai fatto offerte. In Campagne vedi che cosa serve.',
     de: 'Du hast nichts zugesagt. Unter Kampagnen siehst du, was gebraucht wird.',
   },
+  search: { en: 'Search campaigns', it: 'Cerca tra le campagne', de: 'Kampagnen suchen' },
+  noMatch: {
+    en: 'No campaign matches “{{search}}”.',
+    it: 'Nessuna campagna corrisponde a «{{search}}».',
+    de: 'Keine Kampagne passt zu „{{search}}“.',
+  },
+  matches: {
+    en: 'Gifts nearby that fit',
+    it: 'Regali vicini che fanno al caso',
+    de: 'Passende Geschenke in der Nähe',
+  },
+  noMatches: {
+    en: 'No gift within 25 km fits what is still needed. Look again in a few days.',
+    it: 'Nessun regalo entro 25 km corrisponde a ciò che serve ancora. Riprova tra qualche giorno.',
+    de: 'Im Umkreis von 25 km passt kein Geschenk zu dem, was noch fehlt. Schau in ein paar Tagen wieder.',
+  },
+  poster: { en: 'Poster to print', it: 'Locandina da stampare', de: 'Plakat zum Ausdrucken' },
+  spreadsheet: {
+    en: 'Pledges as a spreadsheet',
+    it: 'Offerte in un foglio di calcolo',
+    de: 'Zusagen als Tabelle',
+  },
+  needed: {
+    en: '“{{title}}” in {{town}} needs this: {{item}}',
+    it: 'A «{{title}}», a {{town}}, serve questo: {{item}}',
+    de: '„{{title}}“ in {{town}} sucht das: {{item}}',
+  },
+  pledgeInstead: { en: 'Pledge it', it: 'Offrilo', de: 'Spenden' },
 });

@@ -67,6 +67,7 @@ export function DraftScreen({
       {children}
       {asking && (
         <Confirm
+          worksOffline
           question={t('discardQuestion')}
           consequence={t('discardConsequence')}
           action={{ label: t('discard'), variant: 'danger' }}

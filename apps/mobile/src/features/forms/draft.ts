@@ -5,6 +5,8 @@ import type { DraftPhoto } from '../photos';
 import type { LocationDraft } from '../places';
 import { namesStoredFor, type Stored, session, storedFor, useUserId } from '../session';
 
+import { migrateDrafts } from './earlier-drafts';
+
 /** What the forms of a gift and of a campaign both hold. */
 export interface DraftValues {
   photos: DraftPhoto[];
@@ -67,7 +69,7 @@ export class Draft<Values extends DraftValues> {
     this.storage = storedFor(userId, `${NAME_PREFIX}${kind}/${name}`);
     this.lastLocation = storedFor(userId, `last-location/${kind}`);
     makeAutoObservable(this, { opening: observableRef, attempt: false, storage: false, lastLocation: false });
-    void this.load();
+    void migrateDrafts(userId).then(() => this.load());
   }
 
   save(values: Values): Promise<void> {

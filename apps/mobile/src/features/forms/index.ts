@@ -1,4 +1,3 @@
-export { ConfirmWrite } from './confirm-write';
 export { type Draft, useDraft } from './draft';
 export { DraftScreen } from './draft-screen';
 export type { Subject } from './send-draft';

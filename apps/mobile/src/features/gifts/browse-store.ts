@@ -1,28 +1,33 @@
 import { DEFAULT_RADIUS_KM } from '@free-goods/domain/gifts';
 import { makeAutoObservable } from 'mobx';
-import { perAccount } from '../session';
-
-const TYPING_PAUSE_MS = 250;
+import { perAccount, type Stored, storedFor } from '../session';
 
 /** Home's settings. */
 class BrowseStore {
-  radiusKm: number = DEFAULT_RADIUS_KM;
+  /** Undefined until the last one has been read. */
+  chosenRadiusKm: number | undefined = undefined;
   typed = '';
-  search = '';
   view: 'list' | 'map' = 'list';
   tilesFailed = false;
+  readonly savedRadius: Stored<number>;
 
-  constructor() {
-    makeAutoObservable(this);
+  constructor(userId: string) {
+    this.savedRadius = storedFor(userId, 'radius');
+    makeAutoObservable(this, { savedRadius: false });
+    void this.savedRadius.read().then((km) => this.set({ chosenRadiusKm: km ?? DEFAULT_RADIUS_KM }));
   }
 
-  set(changes: Partial<Pick<BrowseStore, 'radiusKm' | 'view' | 'search'>>): void {
+  get radiusKm(): number {
+    return this.chosenRadiusKm ?? DEFAULT_RADIUS_KM;
+  }
+
+  chooseRadius(km: number): void {
+    this.chosenRadiusKm = km;
+    void this.savedRadius.write(km);
+  }
+
+  set(changes: Partial<Pick<BrowseStore, 'chosenRadiusKm' | 'view' | 'typed'>>): void {
     Object.assign(this, changes);
-  }
-
-  type(text: string): void {
-    this.typed = text;
-    setTimeout(() => this.typed === text && this.set({ search: text.trim() }), TYPING_PAUSE_MS);
   }
 
   fallBackToList(): void {
@@ -31,4 +36,4 @@ class BrowseStore {
   }
 }
 
-export const useBrowse = perAccount(() => new BrowseStore());
+export const useBrowse = perAccount((userId) => new BrowseStore(userId));

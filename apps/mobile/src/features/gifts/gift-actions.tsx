@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef, useState } from 'react';
 import { call, isPassing, newId, useOnline } from '../../api';
-import { Button, Row } from '../../ui';
-import { ConfirmWrite, WriteFailure } from '../forms';
+import { Button, Confirm, Row } from '../../ui';
+import { WriteFailure } from '../forms';
 import { noteGiftChange } from './queries';
 import { useGiftText } from './texts';
 
@@ -28,7 +28,15 @@ const variants = {
 const order = Object.keys(variants) as GiftAction[];
 
 /** The buttons for what the server allows this viewer, out of `only` if that is given. */
-export function GiftActions({ gift, only = order }: { gift: Gift; only?: GiftAction[] }): ReactNode {
+export function GiftActions({
+  gift,
+  only = order,
+  compact,
+}: {
+  gift: Gift;
+  only?: GiftAction[];
+  compact?: boolean;
+}): ReactNode {
   const t = useGiftText();
   const navigation = useNavigation();
   const online = useOnline();
@@ -75,7 +83,8 @@ export function GiftActions({ gift, only = order }: { gift: Gift; only?: GiftAct
             <Button
               key={action}
               label={t(action)}
-              variant={variants[action]}
+              pill={compact}
+              variant={compact ? 'secondary' : variants[action]}
               style={{ flexGrow: 1 }}
               onPress={() => start(action)}
               disabled={request.isPending || (!online && action !== 'message')}
@@ -85,7 +94,7 @@ export function GiftActions({ gift, only = order }: { gift: Gift; only?: GiftAct
         </Row>
       )}
       {asked && (
-        <ConfirmWrite
+        <Confirm
           question={t(`${asked.action}Question`)}
           consequence={t(`${asked.action}Consequence`)}
           action={{ label: t(asked.action), variant: asked.action === 'withdraw' ? 'danger' : 'primary' }}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../i18n';
 import { Card, EmptyState, Loading, Row, Stack, space, Tag, Text, Touchable } from '../../ui';
+import { AlertOffer } from '../alerts';
 import { Thumbnail } from '../photos';
 import { useUserId } from '../session';
 import { useOpenGift } from './gift-rows';
@@ -37,6 +38,9 @@ function GiftCard({ gift }: { gift: Gift }): ReactNode {
             {where}
           </Text>
           <Row wrap gap="xs">
+            {gift.matchedAs?.map(({ asked, found }) => (
+              <Tag key={asked} tone="action" label={`${found} = ${asked}`} />
+            ))}
             <Tag tone="neutral" label={t(gift.condition)} />
             {isOwn && <Tag tone="action" label={t('yours')} />}
           </Row>
@@ -69,6 +73,7 @@ export function GiftGrid({ area }: { area: GiftArea }): ReactNode {
             {gifts.items.length === 0 && (
               <EmptyState message={area.q ? t('noMatch', { search: area.q }) : t('empty')} />
             )}
+            {(area.q !== '' || gifts.items.length === 0) && <AlertOffer area={area} />}
           </Loading>
         }
       />

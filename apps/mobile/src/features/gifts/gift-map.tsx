@@ -13,12 +13,15 @@ import { useGiftText } from './texts';
 
 function PinSheet({ pin, q, onClose }: { pin: GiftPin; q: string; onClose(): void }): ReactNode {
   const t = useGiftText();
-  const gifts = useNearbyGifts({
-    lat: pin.lat,
-    lng: pin.lng,
-    radiusKm: Math.min(pin.radiusKm, MAX_RADIUS_KM),
-    q,
-  });
+  const gifts = useNearbyGifts(
+    {
+      lat: pin.lat,
+      lng: pin.lng,
+      radiusKm: Math.min(pin.radiusKm, MAX_RADIUS_KM),
+      q,
+    },
+    'atPin',
+  );
   return (
     <Sheet title={t('here')} onClose={onClose}>
       <GiftRows list={gifts} empty={t('gone')} onOpen={onClose} />

@@ -2,6 +2,7 @@ import type { Gift, GiftState } from '@free-goods/domain/gifts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { PagedList } from '../../api';
+import { useFormat } from '../../i18n';
 import { Card, Icon, Row, Rows, Stack, Tag, Text, type Tone, Touchable } from '../../ui';
 import { Thumbnail } from '../photos';
 import { useUserId } from '../session';
@@ -31,11 +32,14 @@ export function useOpenGift(): (gift: Gift) => void {
 export function GiftSummary({ gift, onOpen }: { gift: Gift; onOpen?(): void }): ReactNode {
   const t = useGiftText();
   const open = useOpenGift();
+  const format = useFormat();
   const isOwn = gift.ownerId === useUserId();
   const note =
     isOwn && gift.taker
-      ? t(gift.state === 'given' ? 'givenTo' : 'reservedBy', { name: gift.taker.displayName })
-      : gift.location.label;
+      ? t(gift.state === 'given' ? 'givenTo' : 'reservedBy', { name: format.name(gift.taker) })
+      : [gift.location.label, gift.meets && format.distance(gift.distanceKm ?? 0)]
+          .filter(Boolean)
+          .join(' · ');
   return (
     <Touchable
       label={`${gift.description}, ${t(gift.state)}, ${note}`}
@@ -53,7 +57,16 @@ export function GiftSummary({ gift, onOpen }: { gift: Gift; onOpen?(): void }): 
           <Text size="small" color="muted" numberOfLines={2}>
             {note}
           </Text>
-          <StateTag state={gift.state} />
+          <Row wrap gap="xs">
+            {gift.hidden ? (
+              <Tag tone="danger" label={t('removed')} />
+            ) : (
+              !gift.meets && <StateTag state={gift.state} />
+            )}
+            {gift.meets?.map((name) => (
+              <Tag key={name} tone="action" label={name} />
+            ))}
+          </Row>
         </Stack>
         <Icon name="next" color="muted" />
       </Row>

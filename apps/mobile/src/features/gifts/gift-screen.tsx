@@ -8,10 +8,14 @@ import { useFormat } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, Card, Icon, Loading, Notice, Row, Screen, Tag, Text } from '../../ui';
 import { UnreadButton } from '../chat';
+import { PushOffer } from '../notifications';
 import { Gallery } from '../photos';
 import { AreaMap, usePlace } from '../places';
+import { HiddenNotice, ReportButton } from '../safety';
 import { useUserId } from '../session';
+import { ShareButton } from '../share';
 import { GiftActions } from './gift-actions';
+import { GiftPrompts } from './gift-prompts';
 import { StateTag } from './gift-rows';
 import { GiftStatus } from './gift-status';
 import { useGift } from './queries';
@@ -71,6 +75,7 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
   const footer = gift && (
     <>
       <GiftStatus gift={gift} />
+      <GiftPrompts gift={gift} />
       {isFresh && (
         <Button
           icon="plus"
@@ -79,7 +84,7 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
           onPress={() => navigation.replace('NewGift')}
         />
       )}
-      {isOwn && gift.state === 'withdrawn' && (
+      {isOwn && gift.state === 'withdrawn' && !gift.hidden && (
         <Button
           label={t('offerAgain')}
           disabled={!online}
@@ -89,13 +94,23 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
       <GiftActions key={gift.id} gift={gift} />
     </>
   );
+  const links = (
+    <>
+      {gift && !gift.hidden && ['available', 'reserved'].includes(gift.state) && (
+        <ShareButton path={`gifts/${gift.id}`} />
+      )}
+      {gift && !isOwn && <ReportButton kind="gift" refId={gift.id} author={gift.owner} />}
+      <UnreadButton />
+    </>
+  );
   return (
-    <Screen title={t('gift')} headerRight={<UnreadButton />} footer={footer}>
+    <Screen title={t('gift')} headerRight={links} footer={footer}>
       <Loading query={query} skeleton={[270, 56, 120]} />
       {gift && (
         <>
           {isFresh && <Notice tone="action" message={t('published')} />}
-          <Gallery photoKeys={gift.photos} />
+          {isFresh && <PushOffer />}
+          {gift.hidden ? <HiddenNotice /> : <Gallery photoKeys={gift.photos} />}
           <Row wrap>
             <StateTag state={gift.state} />
             <Tag tone="neutral" label={t(gift.condition)} />

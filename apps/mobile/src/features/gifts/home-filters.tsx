@@ -20,15 +20,16 @@ export const HomeFilters = observer(function HomeFilters(): ReactNode {
         label={t('search')}
         value={browse.typed}
         maxLength={giftLimits.search.max}
-        onChangeText={(text) => browse.type(text)}
+        onChangeText={(text) => browse.set({ typed: text })}
       />
-      <Row wrap>
+      <Row>
         <Button
           pill
           variant="plain"
           icon="pin"
           label={place.town?.name ?? t('myPosition')}
           onPress={() => setSheet('place')}
+          oneLine
         />
         <Button
           pill
@@ -59,7 +60,7 @@ export const HomeFilters = observer(function HomeFilters(): ReactNode {
             value={browse.radiusKm}
             options={radiusChoicesKm.map((km) => ({ value: km, label: format.distance(km) }))}
             onChange={(radiusKm) => {
-              browse.set({ radiusKm });
+              browse.chooseRadius(radiusKm);
               close();
             }}
           />

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { useOnline } from '../../api';
 import { useCommonText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, IconButton, Notice, radius, Screen, Skeleton, space, Text } from '../../ui';
+import { Button, IconButton, Notice, radius, Screen, Skeleton, space, Text, useSettled } from '../../ui';
 import { BadgeButton } from '../badges';
 import { UnreadButton } from '../chat';
 import { NotificationsButton } from '../notifications';
@@ -23,7 +23,8 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
   const place = usePlace();
   const browse = useBrowse();
   const online = useOnline();
-  const area = place.point && { ...place.point, radiusKm: browse.radiusKm, q: browse.search };
+  const q = useSettled(browse.typed.trim());
+  const area = place.point && browse.chosenRadiusKm && { ...place.point, radiusKm: browse.radiusKm, q };
   const links = (
     <>
       <IconButton icon="campaign" label={t('campaigns')} onPress={() => navigation.navigate('Campaigns')} />
@@ -45,7 +46,7 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
           {browse.tilesFailed && browse.view === 'list' && <Notice tone="wait" message={t('noTiles')} />}
           {browse.view === 'map' ? <GiftMap area={area} /> : <GiftGrid area={area} />}
         </>
-      ) : place.locating ? (
+      ) : place.locating || place.point ? (
         <Skeleton heights={[48, 44, 240, 240]} />
       ) : (
         <ScrollView

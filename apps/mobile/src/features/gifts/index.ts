@@ -1,5 +1,5 @@
 export { useBrowse } from './browse-store';
-export { GiftRows } from './gift-rows';
+export { GiftRows, GiftSummary } from './gift-rows';
 export { GiftScreen } from './gift-screen';
 export { HomeScreen } from './home-screen';
 export { noteGiftChange, useGift } from './queries';

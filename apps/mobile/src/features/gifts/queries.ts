@@ -5,8 +5,9 @@ import {
   call,
   followsThreads,
   type PagedList,
+  pollEvery,
   queryClient,
-  refreshAfterThreadNews,
+  useOnline,
   usePagedList,
 } from '../../api';
 
@@ -19,16 +20,30 @@ export function useGift(id: string): UseQueryResult<Gift> {
     queryKey: ['gifts', 'one', id],
     queryFn: () => call(giftApi.read, { params: { id }, query: {} }),
     ...followsThreads,
-    refetchInterval: POLL_MS,
+    refetchInterval: pollEvery(POLL_MS),
     subscribed: useIsFocused(),
   });
 }
 
-export function useNearbyGifts(area: GiftArea): PagedList<Gift> {
+function latestStoredArea(q: string): GiftArea | undefined {
+  const [latest] = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['gifts', 'nearby', { q }], predicate: ({ state }) => state.data !== undefined })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  return latest?.queryKey[2] as GiftArea | undefined;
+}
+
+/** Offline, in a place that has no list yet, Home shows the last one. A pin's list stands for nothing else. */
+export function useNearbyGifts(area: GiftArea, list: 'nearby' | 'atPin' = 'nearby'): PagedList<Gift> {
+  const isMissing = !useOnline() && list === 'nearby' && !queryClient.getQueryData(['gifts', list, area]);
+  const shown = (isMissing && latestStoredArea(area.q)) || area;
   return usePagedList(
-    ['gifts', 'nearby', area],
-    (cursor) => call(giftApi.nearby, { query: { ...area, cursor } }),
-    { pollMs: LIST_POLL_MS, subscribed: useIsFocused() },
+    ['gifts', list, shown],
+    (cursor) => call(giftApi.nearby, { query: { ...shown, cursor } }),
+    {
+      pollMs: LIST_POLL_MS,
+      subscribed: useIsFocused(),
+    },
   );
 }
 
@@ -42,6 +57,8 @@ export function rememberGift(gift: Gift): void {
 /** After a write, or a refusal that shows the screen to be out of date. */
 export function noteGiftChange(gift?: Gift): void {
   if (gift) rememberGift(gift);
-  refreshAfterThreadNews();
-  for (const subject of ['gifts', 'threads']) void queryClient.invalidateQueries({ queryKey: [subject] });
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey: [subject], meta }) =>
+      subject === 'gifts' || subject === 'threads' || meta?.followsThreads === true,
+  });
 }

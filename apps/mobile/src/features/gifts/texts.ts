@@ -116,4 +116,28 @@ export const useGiftText = defineTexts('gifts', {
     de: 'Eine Reservierung endet damit. Das lässt sich nicht zurücknehmen.',
   },
   campaigns: { en: 'Campaigns', it: 'Campagne', de: 'Kampagnen' },
+  watch: {
+    en: 'Tell me if it is free again',
+    it: 'Avvisami se torna libero',
+    de: 'Sag mir, wenn es wieder frei ist',
+  },
+  watching: {
+    en: 'We will tell you if it is free again.',
+    it: 'Ti avviseremo se torna libero.',
+    de: 'Wir sagen dir, wenn es wieder frei ist.',
+  },
+  unwatch: { en: "Don't tell me", it: 'Non avvisarmi', de: 'Doch nicht' },
+  stillThere: {
+    en: 'Nobody has reserved this for a month. Is it still there?',
+    it: 'Da un mese nessuno lo prenota. C’è ancora?',
+    de: 'Seit einem Monat hat es niemand reserviert. Ist es noch da?',
+  },
+  confirm: { en: 'Still there', it: 'C’è ancora', de: 'Ist noch da' },
+  overdue: {
+    en: 'No pickup, and no word? You can offer it to others again.',
+    it: 'Nessun ritiro e nessuna notizia? Puoi offrirlo di nuovo agli altri.',
+    de: 'Keine Abholung, keine Nachricht? Du kannst es wieder anderen anbieten.',
+  },
+  release: { en: 'Release', it: 'Libera', de: 'Freigeben' },
+  removed: { en: 'Removed', it: 'Rimosso', de: 'Entfernt' },
 });

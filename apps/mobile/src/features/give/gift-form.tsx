@@ -1,10 +1,11 @@
 import { conditions, type Gift, giftLimits } from '@free-goods/domain/gifts';
 import { lengthOf } from '@free-goods/domain/text';
 import { type ReactNode, useRef } from 'react';
-import { Controller } from 'react-hook-form';
+import { type Control, Controller, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { useFieldText } from '../../i18n';
 import { Segmented, Stack, Text, TextField } from '../../ui';
+import { NeedHint } from '../campaigns';
 import { type Draft, DraftScreen, useDraftForm } from '../forms';
 import { useGiftText } from '../gifts';
 import { PhotoField } from '../photos';
@@ -18,6 +19,11 @@ interface Props {
   gift?: Gift;
   isEdit?: boolean;
   onSaved(gift: Gift): void;
+}
+
+function CampaignInNeed({ control }: { control: Control<GiftValues> }): ReactNode {
+  const [text, lat, lng] = useWatch({ control, name: ['description', 'location.lat', 'location.lng'] });
+  return <NeedHint text={text} lat={lat} lng={lng} />;
 }
 
 export function GiftForm({ draft, gift, isEdit, onSaved }: Props): ReactNode {
@@ -80,6 +86,7 @@ export function GiftForm({ draft, gift, isEdit, onSaved }: Props): ReactNode {
           />
         )}
       />
+      {!isEdit && <CampaignInNeed control={control} />}
       <Stack gap="xs">
         <Text size="small" bold>
           {t('condition')}

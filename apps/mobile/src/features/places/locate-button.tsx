@@ -1,7 +1,9 @@
 import type { Point } from '@free-goods/domain/geo';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Button, FieldError } from '../../ui';
+import { Linking } from 'react-native';
+import { positionNeedsSettings } from '../../platform/position';
+import { Button, FieldError, Link } from '../../ui';
 import { usePlace } from './place-store';
 import { useText } from './texts';
 
@@ -9,8 +11,11 @@ export function LocateButton({ onLocated }: { onLocated(position: Point): void }
   const t = useText();
   const place = usePlace();
   const locating = useMutation({
-    mutationFn: () => place.locate(),
-    onSuccess: (position) => position && onLocated(position),
+    async mutationFn() {
+      const position = await place.locate();
+      if (position) return onLocated(position);
+      return (await positionNeedsSettings()) ? 'needs settings' : 'not available';
+    },
   });
   return (
     <>
@@ -21,7 +26,10 @@ export function LocateButton({ onLocated }: { onLocated(position: Point): void }
         busy={locating.isPending}
         onPress={() => locating.mutate()}
       />
-      <FieldError message={locating.isSuccess && !locating.data ? t('noPosition') : undefined} />
+      <FieldError message={locating.data ? t('noPosition') : undefined} />
+      {locating.data === 'needs settings' && (
+        <Link label={t('openSettings')} onPress={Linking.openSettings} />
+      )}
     </>
   );
 }

@@ -60,7 +60,7 @@ export const LocationField = observer(function LocationField({
     void movePin(position);
   };
 
-  const start = place.device ?? place.point;
+  const start = place.device ?? place.town;
   const prefill = useEffectEvent((position: Point) => {
     if (point || value.town) return;
     if (place.device || !place.town) return jumpTo(position);

@@ -37,6 +37,7 @@ export function PinMap({ pins, onPinPress, ...map }: Props): ReactNode {
   const markers = clusters.map((pin) => ({
     id: `${pin.lat} ${pin.lng}`,
     point: pin,
+    onPress: () => onPinPress(pin),
     content: (
       <Touchable
         label={t('giftsHere', { number: pin.count })}

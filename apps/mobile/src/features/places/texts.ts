@@ -45,4 +45,9 @@ export const useText = defineTexts('places', {
     it: 'Posizione approssimativa: dentro questo cerchio.',
     de: 'Ungefähre Lage: irgendwo in diesem Kreis.',
   },
+  openSettings: {
+    en: 'Allow it in the settings',
+    it: 'Consentila nelle impostazioni',
+    de: 'In den Einstellungen erlauben',
+  },
 });

@@ -8,6 +8,7 @@ import { useOnline } from '../../api';
 import { useRecordText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card, Failure, Heading, MenuRow, Row, radius, Screen, Stack, Text, useColors } from '../../ui';
+import { SavedSearches } from '../alerts';
 import { useUnread } from '../badges';
 import { OwnCampaigns } from '../campaigns';
 import { UnreadButton } from '../chat';
@@ -84,6 +85,7 @@ export const ProfileScreen = observer(function ProfileScreen({
       <OwnReservations />
       <OwnGifts />
       <OwnCampaigns />
+      <SavedSearches />
       <NotificationSwitches user={user} />
       <BlockedPeople />
       <Stack>

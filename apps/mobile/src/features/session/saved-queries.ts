@@ -34,8 +34,8 @@ export function setEssentialIds(ids: string[]): void {
   essentialIds = new Set(ids);
 }
 
-function shortened(data: unknown): unknown {
-  if (Array.isArray(data)) return data.slice(-MAX_MESSAGES);
+function shortened({ queryKey, state: { data } }: Query): unknown {
+  if (queryKey[1] === 'messages' && Array.isArray(data)) return data.slice(-MAX_MESSAGES);
   const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
   return pages && pageParams
     ? { pages: pages.slice(0, MAX_PAGES), pageParams: pageParams.slice(0, MAX_PAGES) }
@@ -52,7 +52,7 @@ function chooseEntries(): Entry[] {
   const entries: Entry[] = [];
   let room = MAX_CHARACTERS;
   for (const query of cache.findAll({ predicate: isSaved }).sort((a, b) => rankOf(b) - rankOf(a))) {
-    const entry: Entry = [query.queryKey, shortened(query.state.data), query.state.dataUpdatedAt];
+    const entry: Entry = [query.queryKey, shortened(query), query.state.dataUpdatedAt];
     const size = entries.length < MAX_QUERIES ? JSON.stringify(entry).length : Number.POSITIVE_INFINITY;
     if (size <= room) {
       entries.push(entry);
@@ -82,7 +82,7 @@ export async function keepQueries(userId: string): Promise<() => Promise<void>> 
     // An answer that has not changed keeps its identity, so most polls write nothing.
     if (type !== 'removed' && written.get(query) === query.state.data) return;
     written.set(query, query.state.data);
-    if (isSaved(query)) timer ??= setTimeout(save, SAVE_DELAY_MS);
+    if (SAVED_SUBJECTS.includes(query.queryKey[0])) timer ??= setTimeout(save, SAVE_DELAY_MS);
   });
   return () => {
     stopWatching();

@@ -1,0 +1,2 @@
+export { AlertOffer } from './alert-offer';
+export { SavedSearches } from './saved-searches';

@@ -1,0 +1,1 @@
+export { ShareButton, shareUrl } from './share-button';
