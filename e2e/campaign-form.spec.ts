@@ -1,4 +1,4 @@
-import { launch, test as withDatabase } from './campaign-steps';
+import { launch, test as withDatabase } from './support/campaigns';
 import { button, choosePhotos, expect, field, loseReply, shown, test } from './support/fixtures';
 
 async function filledForm(neighbour) {

@@ -1,4 +1,4 @@
-import { busyCampaign, launch, pledge, test as withDatabase } from './campaign-steps';
+import { busyCampaign, launch, pledge, test as withDatabase } from './support/campaigns';
 import { button, card, choosePhotos, confirm, expect, field, shown, test } from './support/fixtures';
 
 async function setQuantity(page, action, item, quantity) {

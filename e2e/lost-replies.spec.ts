@@ -1,5 +1,5 @@
 import { signUp } from '../apps/server/src/testing/client';
-import { launch, pledge } from './campaign-steps';
+import { launch, pledge } from './support/campaigns';
 import { button, choosePhotos, confirm, expect, field, test } from './support/fixtures';
 
 /**

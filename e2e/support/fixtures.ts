@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
+import Database from 'better-sqlite3';
 import { LUGANO, PASSWORD, signUp } from '../../apps/server/src/testing/client';
 import { drawing } from './drawings';
 import { startServerProcess } from './server-process';
@@ -50,9 +51,39 @@ export async function loseReply(page, address) {
   });
 }
 
+/** The bytes of the file that a click saves. */
+export async function saved(page, target) {
+  const download = page.waitForEvent('download');
+  await target.click();
+  return readFile(await (await download).path());
+}
+
+/** Everything that the app keeps in this browser's storage, as text. */
+export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+/** A lamp that one new user has reserved from another, each on their own phone. */
+export async function handover(neighbour, { giver: giverOptions = {}, taker: takerOptions = {} } = {}) {
+  const [giver, taker] = await Promise.all([
+    neighbour('Giver', giverOptions),
+    neighbour('Taker', takerOptions),
+  ]);
+  const { id } = await giver.api.publish({}, await drawing());
+  const { threadId } = (await taker.api.post(`/gifts/${id}/reserve`)).body;
+  return {
+    giver,
+    taker,
+    gift: `/gifts/${id}`,
+    thread: `/threads/${threadId}`,
+    chat: `/app/messages/${threadId}`,
+  };
+}
+
 export const test = base.extend({
-  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern.
-  async server({}, use) {
+  /** A spec that needs other settings replaces this. */
+  settings: {},
+
+  /** It has `sql`, for what only an operator or the passing of days would bring about. */
+  async server({ settings }, use) {
     const tiles = createServer((_, response) =>
       response.setHeader('access-control-allow-origin', '*').end(JSON.stringify(mapStyle)),
     );
@@ -60,8 +91,11 @@ export const test = base.extend({
     const dataDir = await mkdtemp(join(tmpdir(), 'free-goods-'));
     const server = await startServerProcess(dataDir, {
       MAP_STYLE_URL: `http://127.0.0.1:${tiles.address().port}/style.json`,
+      ...settings,
     });
-    await use(server);
+    const database = new Database(join(dataDir, 'free-goods.sqlite'));
+    await use({ ...server, sql: (statement, ...values) => database.prepare(statement).run(...values) });
+    database.close();
     await server.stop();
     tiles.close();
     await rm(dataDir, { recursive: true });

@@ -1,23 +1,4 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
-import Database from 'better-sqlite3';
-import { clientFor, LUGANO, signUp } from '../apps/server/src/testing/client';
-import { test as base } from './support/fixtures';
-import { startServerProcess } from './support/server-process';
-
-/** Its server has `sql`, for what only the passing of days would bring about. */
-export const test = base.extend({
-  async server({ server: usual }, use, testInfo) {
-    const dataDir = testInfo.outputPath('data');
-    await mkdir(dataDir, { recursive: true });
-    const { mapStyleUrl } = (await clientFor(usual.url).get('/server')).body;
-    const server = await startServerProcess(dataDir, { MAP_STYLE_URL: mapStyleUrl });
-    const database = new Database(join(dataDir, 'free-goods.sqlite'));
-    await use({ ...server, sql: (statement, ...values) => database.prepare(statement).run(...values) });
-    database.close();
-    await server.stop();
-  },
-});
+import { LUGANO, signUp } from '../../apps/server/src/testing/client';
 
 export async function launch(server, changes = {}, by?) {
   const owner = by ?? (await signUp(server.url, { displayName: 'Owner' }));
