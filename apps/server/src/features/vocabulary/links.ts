@@ -12,11 +12,22 @@ export const LINKS = {
     'set, paio, paia, coppia, lotto, collezione, servizio, serie, pacco, pacchi, confezione, confezioni',
     'Set, Sets, Paar, Paket, Sammlung, Konvolut, Garnitur, Packung, Packungen',
   ],
-  /** What follows is offered, or sought, in its own right. */
+  count: [
+    'one, two, three, four, five, six, seven, eight, ten',
+    'due, tre, quattro, cinque, sei, sette, otto, dieci',
+    'zwei, drei, vier, fünf, sechs, sieben, acht, zehn',
+  ],
+  /** What follows comes with the thing before. */
   with: [
-    'with, plus, including, includes, incl, but, to, free, for free, for sale, for collection, giving away, looking for, wanted, need, needed, one, two, three, four, five, six, eight, ten',
-    'con, col, compreso di, completo di, completa di, ma, regalo, cedo, offro, dono, gratis, in regalo, da regalare, cerco, cercasi, serve, servono, due, tre, quattro, cinque, sei, otto, dieci',
-    'mit, inkl, inklusive, plus, dazu, aber, zu, gratis, kostenlos, verschenke, verschenken, gebe, abzugeben, biete, suche, gesucht, brauche, zwei, drei, vier, fünf, sechs, acht, zehn',
+    'with, plus, including, includes, incl',
+    'con, col, compreso di, completo di, completa di',
+    'mit, inkl, inklusive, plus, dazu',
+  ],
+  /** What follows is offered, or sought, in its own right. */
+  opening: [
+    'but, to, free, for free, for sale, for collection, giving away, looking for, wanted, need, needed',
+    'ma, regalo, cedo, offro, dono, gratis, in regalo, da regalare, cerco, cercasi, serve, servono',
+    'aber, zu, gratis, kostenlos, verschenke, verschenken, gebe, abzugeben, biete, suche, gesucht, brauche',
   ],
   and: ['and, or, nor', 'e, ed, o, oppure, né', 'und, oder, sowie'],
   /** What follows is not offered, and nor is the rest of its list: "for phones and tablets". */
@@ -27,22 +38,22 @@ export const LINKS = {
   ],
   /** The next thing is not offered: "casco da bici", "fits under a desk". */
   at: [
-    'in, on, at, under, behind, above, next to, from, into, as, by',
-    'da, dal, dalla, a, ad, al, alla, all, in, nel, nella, su, sul, sulla, sotto, dietro, sopra',
-    'in, im, ins, an, am, ans, auf, aufs, unter, hinter, über, neben, als, bei, beim',
+    'in, on, at, under, behind, above, next to, from, into, as, by, about, shaped like, instead of, rather than',
+    'da, dal, dalla, a, ad, al, alla, all, in, nel, nella, su, sul, sulla, sotto, dietro, sopra, a forma di, invece di, al posto di',
+    'in, im, ins, an, am, ans, auf, aufs, unter, hinter, über, neben, als, bei, beim, statt, anstatt',
   ],
   /** After a thing, the next is not offered: "legs of a table". */
   of: ['of, made of', 'di, d, del, dello, della, dell, dei, degli, delle', 'aus, von, vom, des, eines'],
   without: [
-    'without, no, not, except, minus',
-    'senza, non, no, niente, nessun, nessuna, tranne, privo di, priva di, non e',
-    'ohne, kein, keine, keinen, nicht, ausser',
+    'without, no, not, except, minus, needs, requires',
+    'senza, non, no, niente, nessun, nessuna, tranne, privo di, priva di, non e, richiede, necessita',
+    'ohne, kein, keine, keinen, nicht, ausser, braucht, benötigt',
   ],
-  /** Denies the thing before it at the end of a clause, and the thing after it elsewhere. */
+  /** Denies the thing before it where the statement ends, and otherwise the thing after it. */
   missing: [
-    'missing, not included, excluded, excluding, not available, not include',
-    'manca, mancano, mancante, mancanti, escluso, esclusa, esclusi, escluse, non incluso, non inclusa, non inclusi, non incluse, non e incluso, non e inclusa, non sono inclusi, non sono incluse, non compreso, non compresa, non compresi, non comprese, non e compreso, non e compresa, non include',
-    'fehlt, fehlen, nicht dabei, nicht mit dabei, nicht inbegriffen, nicht enthalten, nicht inklusive, nicht vorhanden, nicht dazu, exkl',
+    'missing, not included, excluded, excluding, not available, not include, lost, gone, already gone, already taken, removed, stays, not for sale',
+    'manca, mancano, mancante, mancanti, escluso, esclusa, esclusi, escluse, non incluso, non inclusa, non inclusi, non incluse, non e incluso, non e inclusa, non sono inclusi, non sono incluse, non compreso, non compresa, non compresi, non comprese, non e compreso, non e compresa, non include, perso, persa, persi, perse, smarrito, smarrita, resta, restano, non c e, gia dato, gia data',
+    'fehlt, fehlen, nicht dabei, nicht mit dabei, nicht inbegriffen, nicht enthalten, nicht inklusive, nicht vorhanden, nicht dazu, exkl, verloren, weg, schon weg, bereits weg, bleibt, bleiben, nicht mehr da, nicht mehr vorhanden',
   ],
 } as const;
 

@@ -1,10 +1,12 @@
 // Tells the things that a text offers from those that it only mentions.
 import { isNumber, kindOf, type Phrase } from './phrases';
-import { type Role, tokenOf } from './senses';
+import { type Role, type Sense, tokenOf } from './senses';
 
 /** A brand and a model can stand between "for" and the thing. */
 const MAX_UNKNOWN_WORDS = 2;
 const CONTAINER = tokenOf('container', 'thing');
+const TOY = tokenOf('toy', 'thing');
+const AFTER_A_STATEMENT = new Set<Sense['kind'] | undefined>(['opening', 'and', 'at']);
 
 /** The role that a linking word gives the next thing. */
 interface Pending {
@@ -18,20 +20,28 @@ const FOR: Pending = { role: 'for', coversList: true, unknownWordsLeft: MAX_UNKN
 const AT: Pending = { role: 'for', coversList: false, unknownWordsLeft: 0 };
 const WITHOUT: Pending = { role: 'without', coversList: true, unknownWordsLeft: 0 };
 
-function gives(phrase: Phrase, token: string | undefined): boolean {
-  return token !== undefined && phrase.senses.some((sense) => sense.gives.thing.includes(token));
+function gives(senses: Sense[], token: string | undefined): boolean {
+  return token !== undefined && senses.some((sense) => sense.gives.thing.includes(token));
+}
+
+/** A bed for dolls is no bed, and nor is the one that comes with a doll's house. A box for toys is a box. */
+function takeForMiniature(phrase: Phrase): void {
+  if (phrase.role === 'thing' && !gives(phrase.senses, TOY) && !gives(phrase.senses, CONTAINER))
+    phrase.role = 'for';
 }
 
 /** "Barbie doll" names one thing twice. */
 function isKindOf(phrase: Phrase, other: Phrase): boolean {
-  return other.senses.some((sense) => gives(phrase, sense.gives.thing[0]));
+  return other.senses.some((sense) => gives(phrase.senses, sense.gives.thing[0]));
 }
 
 /** Of two things side by side, Italian means the first ("casco bici"), and the others the last ("bike helmet"). */
 function relateNeighbours(first: Phrase, second: Phrase, isItalian: boolean): void {
   second.role = first.role;
   if (first.role === 'without' || isKindOf(first, second) || isKindOf(second, first)) return;
-  (isItalian ? second : first).role = 'for';
+  const [head, modifier] = isItalian ? [first, second] : [second, first];
+  modifier.role = 'for';
+  if (gives(modifier.senses, TOY)) takeForMiniature(head);
 }
 
 /** "Mattress and pillows not included". */
@@ -47,47 +57,84 @@ function denyBackwards(phrases: Phrase[], end: number): void {
   }
 }
 
-export function assignRoles(phrases: Phrase[], isItalian: boolean): void {
-  let pending: Pending | undefined;
-  /** The last thing of this clause, and what was pending for it. */
-  let last: { phrase: Phrase; pending: Pending | undefined; isNeighbour: boolean } | undefined;
+/** What is known at one point of a clause. */
+interface Clause {
+  pending?: Pending;
+  /** The last thing, and what was pending for it. */
+  last?: { phrase: Phrase; pending: Pending | undefined; isNeighbour: boolean };
+  /** A toy "with" something went before. */
+  isInsideToy?: boolean;
+}
 
+function afterThing({ pending, last, isInsideToy }: Clause, phrase: Phrase, isItalian: boolean): Clause {
+  if (last?.isNeighbour) relateNeighbours(last.phrase, phrase, isItalian);
+  else phrase.role = pending?.role ?? 'thing';
+  if (last && pending?.role === 'for' && gives(phrase.senses, TOY)) takeForMiniature(last.phrase);
+  if (isInsideToy || phrase.modifiers.some((senses) => gives(senses, TOY))) takeForMiniature(phrase);
+  return {
+    last: { phrase, pending: last?.isNeighbour ? last.pending : pending, isNeighbour: true },
+    isInsideToy,
+  };
+}
+
+function afterUnknownWord(pending: Pending | undefined): Pending | undefined {
+  return pending?.unknownWordsLeft
+    ? { ...pending, unknownWordsLeft: pending.unknownWordsLeft - 1 }
+    : undefined;
+}
+
+function afterOther(clause: Clause, phrase: Phrase): Clause {
+  const { pending, last, isInsideToy } = clause;
+  const parted = (next: Pending | undefined): Clause => ({
+    pending: next,
+    last: last && { ...last, isNeighbour: false },
+    isInsideToy,
+  });
+
+  switch (kindOf(phrase)) {
+    case 'for':
+      return parted(FOR);
+    case 'at':
+      return parted(AT);
+    case 'without':
+    case 'missing':
+      return parted(WITHOUT);
+    case 'of':
+      // "A box of books" is books.
+      return parted(last && !gives(last.phrase.senses, CONTAINER) ? AT : pending);
+    case 'and':
+      return {
+        pending: last?.isNeighbour && last.pending?.coversList ? last.pending : undefined,
+        isInsideToy,
+      };
+    case 'with':
+    case 'lot':
+      return { isInsideToy: isInsideToy || (last && gives(last.phrase.senses, TOY)) };
+    case 'opening':
+      return {};
+    case 'ordinary':
+      return parted(undefined);
+    case undefined:
+      return parted(isNumber(phrase) ? pending : afterUnknownWord(pending));
+    default:
+      return parted(pending);
+  }
+}
+
+export function assignRoles(phrases: Phrase[], isItalian: boolean): void {
+  let clause: Clause = {};
   for (const [index, phrase] of phrases.entries()) {
-    if (phrase.opensClause) pending = last = undefined;
+    if (phrase.opensClause) clause = {};
     const kind = kindOf(phrase);
     const isQualifier = kind === 'qualifier' || kind === 'remark';
+    const next = phrases[index + 1];
 
-    if (kind === 'good') {
-      if (last?.isNeighbour) relateNeighbours(last.phrase, phrase, isItalian);
-      else phrase.role = pending?.role ?? 'thing';
-      last = { phrase, pending: last?.isNeighbour ? last.pending : pending, isNeighbour: true };
-      pending = undefined;
-      continue;
-    }
+    if (isQualifier && clause.pending?.role === 'without') phrase.role = 'without';
+    if (kind === 'missing' && (!next || next.opensClause || AFTER_A_STATEMENT.has(kindOf(next))))
+      denyBackwards(phrases, index);
 
-    if (isQualifier) {
-      if (pending?.role === 'without') phrase.role = 'without';
-    } else if (kind === 'for') pending = FOR;
-    else if (kind === 'at') pending = AT;
-    else if (kind === 'without') pending = WITHOUT;
-    else if (kind === 'missing') {
-      if (phrases[index + 1]?.opensClause ?? true) denyBackwards(phrases, index);
-      pending = WITHOUT;
-    } else if (kind === 'of') {
-      // "A box of books" is books.
-      if (last && !gives(last.phrase, CONTAINER)) pending = AT;
-    } else if (kind === 'and') {
-      pending = last?.isNeighbour && last.pending?.coversList ? last.pending : undefined;
-      last = undefined;
-    } else if (kind === 'with' || kind === 'lot') pending = last = undefined;
-    else if (kind === 'ordinary') pending = undefined;
-    else if (kind === undefined && pending && !isNumber(phrase))
-      pending =
-        pending.unknownWordsLeft > 0
-          ? { ...pending, unknownWordsLeft: pending.unknownWordsLeft - 1 }
-          : undefined;
-
+    if (kind === 'good') clause = afterThing(clause, phrase, isItalian);
     // Italian adjectives follow their noun, and so don't part it from the next.
-    if (last && !(isItalian && isQualifier)) last.isNeighbour = false;
+    else if (!(isItalian && isQualifier)) clause = afterOther(clause, phrase);
   }
 }
