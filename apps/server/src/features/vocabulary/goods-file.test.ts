@@ -21,8 +21,10 @@ describe('the format', () => {
   it.each([
     ['table | tavolo', 'write "English names'],
     ['table | | Tisch', 'each of the three languages'],
-    ['stool | sgabello | Hocker < chair', '"<" and "=" belong in a fourth column'],
-    ['stool | sgabello | Hocker | chair', 'the fourth column is'],
+    ['stool | sgabello | Hocker < chair', '"<", "=" and "~" begin a further column'],
+    ['stool | sgabello | Hocker | chair', 'a further column is'],
+    ['stool | sgabello | Hocker | < chair | = chair', 'a line takes one'],
+    ['stool | sgabello | Hocker | ~ bar', 'no line has "bar"'],
     ['stool | sgabello | Hocker | < seat', 'no line has "seat"'],
     ['stool | sgabello | Hocker | < stool', 'it refers to itself'],
     ['Chair | seggiola | Sessel', 'line 2 has the same first name'],

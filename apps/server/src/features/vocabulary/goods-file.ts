@@ -7,6 +7,8 @@ export type Language = (typeof LANGUAGES)[number];
 const KINDS = { goods: 'good', qualifiers: 'qualifier', remarks: 'remark', ordinary: 'ordinary' } as const;
 export type LineKind = (typeof KINDS)[keyof typeof KINDS];
 
+const RELATION_SIGN = /[<=~]/;
+
 export interface Reference {
   id: string;
   /** The line is meant for that good, as a helmet is for a bicycle. */
@@ -23,6 +25,8 @@ export interface Line {
   broader: Reference[];
   /** What it is another way to say, if it is no thing of its own. */
   parts: Reference[];
+  /** What shows, in the same text, that a name of several lines means this one. */
+  cues: Reference[];
 }
 
 type Section = Pick<Line, 'kind' | 'broader'>;
@@ -52,25 +56,36 @@ function readHeading(text: string, number: number): Section {
   return { kind, broader: referencesOf(broader) };
 }
 
-function readLine(text: string, number: number, { kind, broader }: Section): Line {
-  const columns = text.split('|').map((column) => column.trim());
-  if (columns.length < 3 || columns.length > 4)
-    throw lineError(number, 'write "English names | Italian names | German names"');
+function readRelations(columns: string[], number: number): Map<string, Reference[]> {
+  const relations = new Map(columns.map((column) => [column.charAt(0), referencesOf(column)]));
+  const isSound = [...relations].every(
+    ([sign, references]) => RELATION_SIGN.test(sign) && references.length > 0,
+  );
+  if (!isSound) throw lineError(number, 'a further column is "<", "=" or "~", and then names of other lines');
+  if (relations.size < columns.length || (relations.has('<') && relations.has('=')))
+    throw lineError(number, 'a line takes one "<" or "=", and one "~"');
+  return relations;
+}
 
-  const [en = '', it = '', de = '', relation] = columns;
+function readLine(text: string, number: number, { kind, broader }: Section): Line {
+  const [en = '', it = '', de, ...further] = text.split('|').map((column) => column.trim());
+  if (de === undefined) throw lineError(number, 'write "English names | Italian names | German names"');
+  if (RELATION_SIGN.test(en + it + de)) throw lineError(number, '"<", "=" and "~" begin a further column');
+
   const names = { en: namesOf(en), it: namesOf(it), de: namesOf(de) };
-  if (/[<=]/.test(en + it + de)) throw lineError(number, '"<" and "=" belong in a fourth column');
   if (kind !== 'ordinary' && LANGUAGES.some((language) => names[language].length === 0))
     throw lineError(number, 'each of the three languages needs a name');
 
-  const references = referencesOf(relation ?? '');
-  if (relation !== undefined && (!/^[<=]/.test(relation) || references.length === 0))
-    throw lineError(number, 'the fourth column is "< another line" or "= one line, another line"');
-
-  const line = { number, id: names.en[0]?.join('') ?? '', kind, names };
-  return relation?.startsWith('=')
-    ? { ...line, broader: [], parts: references }
-    : { ...line, broader: [...broader, ...references], parts: [] };
+  const relations = readRelations(further, number);
+  return {
+    number,
+    id: names.en[0]?.join('') ?? '',
+    kind,
+    names,
+    broader: relations.has('=') ? [] : [...broader, ...(relations.get('<') ?? [])],
+    parts: relations.get('=') ?? [],
+    cues: relations.get('~') ?? [],
+  };
 }
 
 export function parseGoodsFile(content: string): Line[] {

@@ -39,6 +39,21 @@ function sensesIn(languages: Language[], { entry, isGuess, words }: Phrase, choo
   return choose(Object.values(entry).filter((senses) => senses !== undefined)).filter(isName);
 }
 
+/** A "tenda" with pegs is a tent, and one for a window is a curtain. Without a cue it is either. */
+function narrowByCues(phrases: Phrase[]): void {
+  const ambiguous = phrases.filter(({ senses }) => senses.length > 1);
+  if (ambiguous.length === 0) return;
+  const context = new Set(
+    phrases
+      .flatMap(({ senses, modifiers }) => [senses.length === 1 ? senses : [], ...modifiers].flat())
+      .flatMap(({ gives }) => gives.thing),
+  );
+  for (const phrase of ambiguous) {
+    const backed = phrase.senses.filter(({ cues }) => cues.some((cue) => context.has(cue)));
+    if (backed.length > 0) phrase.senses = backed;
+  }
+}
+
 export interface Reading {
   phrases: Phrase[];
   isItalian: boolean;
@@ -51,6 +66,7 @@ function read(text: string, choose: Choice): Reading {
     phrase.senses = sensesIn(languages, phrase, choose);
     if (phrase.senses.length === 0) phrase.modifiers = [];
   }
+  narrowByCues(phrases);
   const isItalian = languages.length === 1 && languages[0] === 'it';
   assignRoles(phrases, isItalian);
   return { phrases, isItalian };

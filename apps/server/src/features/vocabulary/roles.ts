@@ -6,6 +6,10 @@ import { type Role, type Sense, tokenOf } from './senses';
 const MAX_UNKNOWN_WORDS = 2;
 const CONTAINER = tokenOf('container', 'thing');
 const TOY = tokenOf('toy', 'thing');
+const PET = tokenOf('pet', 'thing');
+const MADE_FOR_PEOPLE = ['furniture', 'bedding', 'clothes', 'shoe', 'toiletries', 'food', 'rug'].map((id) =>
+  tokenOf(id, 'thing'),
+);
 const AFTER_A_STATEMENT = new Set<Sense['kind'] | undefined>(['opening', 'and', 'at']);
 
 /** The role that a linking word gives the next thing. */
@@ -27,6 +31,12 @@ function gives(senses: Sense[], token: string | undefined): boolean {
 /** A bed for dolls is no bed, and nor is the one that comes with a doll's house. A box for toys is a box. */
 function takeForMiniature(phrase: Phrase): void {
   if (phrase.role === 'thing' && !gives(phrase.senses, TOY) && !gives(phrase.senses, CONTAINER))
+    phrase.role = 'for';
+}
+
+/** A horse rug is no rug, but a hamster cage is a cage. */
+function takeForPets(phrase: Phrase): void {
+  if (phrase.role === 'thing' && MADE_FOR_PEOPLE.some((token) => gives(phrase.senses, token)))
     phrase.role = 'for';
 }
 
@@ -133,8 +143,17 @@ export function assignRoles(phrases: Phrase[], isItalian: boolean): void {
     if (kind === 'missing' && (!next || next.opensClause || AFTER_A_STATEMENT.has(kindOf(next))))
       denyBackwards(phrases, index);
 
-    if (kind === 'good') clause = afterThing(clause, phrase, isItalian);
-    // Italian adjectives follow their noun, and so don't part it from the next.
-    else if (!(isItalian && isQualifier)) clause = afterOther(clause, phrase);
+    if (isQualifier && clause.last && clause.pending === FOR && gives(phrase.senses, PET))
+      takeForPets(clause.last.phrase);
+
+    if (kind === 'good') {
+      clause = afterThing(clause, phrase, isItalian);
+      const before = isItalian || phrase.opensClause ? undefined : phrases[index - 1];
+      if ([before?.senses ?? [], ...phrase.modifiers].some((senses) => gives(senses, PET)))
+        takeForPets(phrase);
+    } else if (!(isItalian && isQualifier)) {
+      // Italian adjectives follow their noun, and so don't part it from the next.
+      clause = afterOther(clause, phrase);
+    }
   }
 }

@@ -11,6 +11,8 @@ export interface Sense {
   gives: Record<Role, string[]>;
   /** What a query needs: for each part of the sense, the tokens of which one will do. */
   asks: Record<Role, string[][]>;
+  /** The tokens of the things that speak for this sense, where a name has several. */
+  cues: string[];
 }
 
 interface Facet {
@@ -34,7 +36,7 @@ function byRole<Value>(valueIn: (role: Role) => Value): Record<Role, Value> {
 
 /** The sense of a word that names nothing. */
 export function emptySense(kind: Link | 'ordinary'): Sense {
-  return { kind, gives: byRole(() => []), asks: byRole(() => []) };
+  return { kind, gives: byRole(() => []), asks: byRole(() => []), cues: [] };
 }
 
 function roleOf({ line, isFor }: Facet, role: Role): Role {
@@ -52,14 +54,19 @@ export function sensesOf(lines: Line[]): Map<Line, Sense> {
     byId.set(line.id, line);
   }
 
+  function lineOf({ id }: Reference, from: Line): Line {
+    const line = byId.get(id);
+    if (!line) throw lineError(from.number, `no line has "${id}" as its first name`);
+    return line;
+  }
+
   function follow(facet: Facet, withBroader: boolean, path: Line[] = []): Facet[] {
     const { line } = facet;
     if (path.includes(line)) throw lineError(line.number, 'it refers to itself, directly or through others');
     const references: Reference[] = withBroader ? [...line.parts, ...line.broader] : line.parts;
-    const others = references.flatMap(({ id, isFor }) => {
-      const other = byId.get(id);
-      if (!other) throw lineError(line.number, `no line has "${id}" as its first name`);
-      return follow({ line: other, isFor: facet.isFor || isFor }, withBroader, [...path, line]);
+    const others = references.flatMap((reference) => {
+      const other = { line: lineOf(reference, line), isFor: facet.isFor || reference.isFor };
+      return follow(other, withBroader, [...path, line]);
     });
     return line.parts.length > 0 ? others : [facet, ...others];
   }
@@ -70,6 +77,7 @@ export function sensesOf(lines: Line[]): Map<Line, Sense> {
     const all = follow({ line, isFor: false }, true);
     return {
       kind: line.kind,
+      cues: line.cues.map((cue) => tokenOf(lineOf(cue, line).id, 'thing')),
       // A bed without a mattress may well come with other bedding.
       gives: byRole((role) => [
         ...new Set(
