@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { fits, searchOf, termsOf } from '.';
 import { LANGUAGES, parseGoodsFile } from './goods-file';
-import { buildLexicon } from './lexicon';
+import { buildLexicon, lexicon } from './lexicon';
 
 const CHAIR = '[goods]\nchair | sedia | Stuhl\n';
 
@@ -48,14 +48,17 @@ describe('goods.txt', () => {
     expect(goods.filter(({ parts }) => parts.length === 0).length).toBeGreaterThanOrEqual(800);
   });
 
-  it('lets every name of a good find the first name in each language', () => {
+  it('lets every name that needs no cue find the first name in each language', () => {
+    const isShared = (name) =>
+      Object.values(lexicon.entries.get(name.join(' ')) ?? {}).some((senses) => senses?.length > 1);
     const offers = { en: 'Giving away', it: 'Regalo', de: 'Verschenke' };
-    const misses = goods.flatMap(({ names }) =>
+    const misses = goods.flatMap(({ names, cues }) =>
       LANGUAGES.flatMap((language) => {
         const offer = `${offers[language]} ${names[language][0].join(' ')}`;
         const terms = termsOf(offer);
         return Object.values(names)
           .flat()
+          .filter((name) => cues.length === 0 || !isShared(name))
           .filter((name) => !fits(searchOf(name.join(' ')), terms))
           .map((name) => `${name.join(' ')} misses ${offer}`);
       }),

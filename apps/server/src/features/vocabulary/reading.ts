@@ -39,18 +39,31 @@ function sensesIn(languages: Language[], { entry, isGuess, words }: Phrase, choo
   return choose(Object.values(entry).filter((senses) => senses !== undefined)).filter(isName);
 }
 
-/** A "tenda" with pegs is a tent, and one for a window is a curtain. Without a cue it is either. */
+/** It has cues, and in its language the name has another sense that needs none. */
+function isRare(sense: Sense, { entry = {} }: Phrase): boolean {
+  return (
+    sense.cues.length > 0 &&
+    Object.values(entry).some(
+      (senses) => senses?.includes(sense) && senses.some(({ cues }) => cues.length === 0),
+    )
+  );
+}
+
+/** A "tenda" with pegs is a tent, and one for a window is a curtain. */
 function narrowByCues(phrases: Phrase[]): void {
   const ambiguous = phrases.filter(({ senses }) => senses.length > 1);
   if (ambiguous.length === 0) return;
   const context = new Set(
     phrases
-      .flatMap(({ senses, modifiers }) => [senses.length === 1 ? senses : [], ...modifiers].flat())
-      .flatMap(({ gives }) => gives.thing),
+      .flatMap(({ senses, modifiers }) => [senses, ...modifiers])
+      // What an unsettled sense is a kind of says nothing yet.
+      .flatMap((senses) =>
+        senses.flatMap(({ gives }) => gives.thing.slice(0, senses.length > 1 ? 1 : undefined)),
+      ),
   );
   for (const phrase of ambiguous) {
     const backed = phrase.senses.filter(({ cues }) => cues.some((cue) => context.has(cue)));
-    if (backed.length > 0) phrase.senses = backed;
+    phrase.senses = backed.length > 0 ? backed : phrase.senses.filter((sense) => !isRare(sense, phrase));
   }
 }
 
