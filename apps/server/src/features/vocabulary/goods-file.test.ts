@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { fits, searchOf, termsOf } from '.';
 import { LANGUAGES, parseGoodsFile } from './goods-file';
-import { buildLexicon } from './lexicon';
+import { buildLexicon, lexicon } from './lexicon';
 
 const CHAIR = '[goods]\nchair | sedia | Stuhl\n';
 
@@ -21,8 +21,10 @@ describe('the format', () => {
   it.each([
     ['table | tavolo', 'write "English names'],
     ['table | | Tisch', 'each of the three languages'],
-    ['stool | sgabello | Hocker < chair', '"<" and "=" belong in a fourth column'],
-    ['stool | sgabello | Hocker | chair', 'the fourth column is'],
+    ['stool | sgabello | Hocker < chair', '"<", "=" and "~" begin a further column'],
+    ['stool | sgabello | Hocker | chair', 'a further column is'],
+    ['stool | sgabello | Hocker | < chair | = chair', 'a line takes one'],
+    ['stool | sgabello | Hocker | ~ bar', 'no line has "bar"'],
     ['stool | sgabello | Hocker | < seat', 'no line has "seat"'],
     ['stool | sgabello | Hocker | < stool', 'it refers to itself'],
     ['Chair | seggiola | Sessel', 'line 2 has the same first name'],
@@ -46,14 +48,17 @@ describe('goods.txt', () => {
     expect(goods.filter(({ parts }) => parts.length === 0).length).toBeGreaterThanOrEqual(800);
   });
 
-  it('lets every name of a good find the first name in each language', () => {
+  it('lets every name that needs no cue find the first name in each language', () => {
+    const isShared = (name) =>
+      Object.values(lexicon.entries.get(name.join(' ')) ?? {}).some((senses) => senses?.length > 1);
     const offers = { en: 'Giving away', it: 'Regalo', de: 'Verschenke' };
-    const misses = goods.flatMap(({ names }) =>
+    const misses = goods.flatMap(({ names, cues }) =>
       LANGUAGES.flatMap((language) => {
         const offer = `${offers[language]} ${names[language][0].join(' ')}`;
         const terms = termsOf(offer);
         return Object.values(names)
           .flat()
+          .filter((name) => cues.length === 0 || !isShared(name))
           .filter((name) => !fits(searchOf(name.join(' ')), terms))
           .map((name) => `${name.join(' ')} misses ${offer}`);
       }),
