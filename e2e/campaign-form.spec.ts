@@ -1,4 +1,4 @@
-import { launch, test as withDatabase } from './support/campaigns';
+import { launch } from './support/campaigns';
 import { button, choosePhotos, expect, field, loseReply, shown, test } from './support/fixtures';
 
 async function filledForm(neighbour) {
@@ -90,7 +90,7 @@ test('a launch that never arrived leaves the items free to change', async ({ nei
   expect(await ownCampaigns()).toMatchObject([{ items: [{ name: 'Stool' }] }]);
 });
 
-withDatabase('a cover that the server has cleared away is uploaded again', async ({ neighbour, server }) => {
+test('a cover that the server has cleared away is uploaded again', async ({ neighbour, server }) => {
   const { page, ownCampaigns } = await filledForm(neighbour);
   await choosePhotos(page);
   await page.route(
@@ -108,26 +108,23 @@ withDatabase('a cover that the server has cleared away is uploaded again', async
   expect((await page.request.get(`/photos/${coverPhoto}`)).status()).toBe(200);
 });
 
-withDatabase(
-  'an unsaved edit is kept, and a cover that is gone for good is named',
-  async ({ neighbour, server }) => {
-    const { page, api } = await neighbour('Owner');
-    const [coverPhoto] = (await api.giftInput()).photos;
-    const { path } = await launch(server, { coverPhoto }, api);
-    await page.goto(`/app${path}`);
-    await button(page, 'Edit').click();
-    await field(page, 'Goal').fill('Quiet desks for twelve children');
-    await button(page, 'Back').click();
-    await api.patch(path, { version: 1, coverPhoto: null });
-    server.sql('delete from photos');
-    await page.reload();
-    await button(page, 'Edit').click();
-    await expect(field(page, 'Goal')).toHaveValue('Quiet desks for twelve children');
-    await button(page, 'Save').click();
-    await expect(shown(page, 'A photo is no longer on the server')).toBeVisible();
-    await button(page, 'Remove photo 1').click();
-    await button(page, 'Save').click();
-    await expect(button(page, 'End campaign')).toBeVisible();
-    expect((await api.get(path)).body.goal).toBe('Quiet desks for twelve children');
-  },
-);
+test('an unsaved edit is kept, and a cover that is gone for good is named', async ({ neighbour, server }) => {
+  const { page, api } = await neighbour('Owner');
+  const [coverPhoto] = (await api.giftInput()).photos;
+  const { path } = await launch(server, { coverPhoto }, api);
+  await page.goto(`/app${path}`);
+  await button(page, 'Edit').click();
+  await field(page, 'Goal').fill('Quiet desks for twelve children');
+  await button(page, 'Back').click();
+  await api.patch(path, { version: 1, coverPhoto: null });
+  server.sql('delete from photos');
+  await page.reload();
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Goal')).toHaveValue('Quiet desks for twelve children');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'A photo is no longer on the server')).toBeVisible();
+  await button(page, 'Remove photo 1').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'End campaign')).toBeVisible();
+  expect((await api.get(path)).body.goal).toBe('Quiet desks for twelve children');
+});

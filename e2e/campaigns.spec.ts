@@ -1,4 +1,4 @@
-import { busyCampaign, launch, pledge, test as withDatabase } from './support/campaigns';
+import { busyCampaign, launch, pledge } from './support/campaigns';
 import { button, card, choosePhotos, confirm, expect, field, shown, test } from './support/fixtures';
 
 async function setQuantity(page, action, item, quantity) {
@@ -62,7 +62,7 @@ test('pledge limit, on a screen that follows what others do', async ({ neighbour
   expect((await owner.get(`${path}/pledges`)).body.items).toHaveLength(1);
 });
 
-withDatabase('campaign expiry', async ({ neighbour, server }) => {
+test('campaign expiry', async ({ neighbour, server }) => {
   const { page } = await neighbour('Donor');
   const { campaign, path } = await launch(server);
   await launch(server, { title: 'Still running' });

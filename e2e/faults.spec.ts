@@ -21,7 +21,7 @@ const test = base.extend({
 
 const eventsOf = ({ envelopes }) => envelopes.map(({ body }) => JSON.parse(body.split('\n')[2]));
 const failGifts = (page) =>
-  page.route('**/gifts?*', (route) => route.fulfill({ status: 500, json: { code: 'INTERNAL' } }));
+  page.route('**/gifts?lat=*', (route) => route.fulfill({ status: 500, json: { code: 'INTERNAL' } }));
 
 test('a failed call and a crash reach Sentry with the user id and nothing else personal', async ({
   neighbour,

@@ -40,7 +40,7 @@ export function ReportCard({
             {[...new Set(photos.data.items)].map((uri) => (
               <Image
                 key={uri}
-                alt={t('photo')}
+                accessibilityLabel={t('photo')}
                 source={uri}
                 cachePolicy="none"
                 contentFit="contain"
