@@ -89,10 +89,12 @@ function claim({ db, clock }: Services, { kind, batchSize }: Job): Promise<Table
   );
 }
 
-/** Runs every job of one kind that is due. */
-export async function runDue(services: Services, kind: Job): Promise<void> {
+/** Runs every job of one kind that is due. Once told to stop, it finishes the batch in hand. */
+export async function runDue(services: Services, kind: Job, stopping?: AbortSignal): Promise<void> {
   const { db, clock, log } = services;
-  for (let rows = await claim(services, kind); rows.length > 0; rows = await claim(services, kind)) {
+  while (!stopping?.aborted) {
+    const rows = await claim(services, kind);
+    if (rows.length === 0) return;
     const payloads = rows.map((row): unknown => JSON.parse(row.payload));
     const failed = await kind.run(services, payloads).catch((err: unknown) => {
       log.warn({ err, job: kind.kind }, 'job failed');
@@ -126,6 +128,7 @@ export interface Worker {
   runJobs(): Promise<void>;
   /** From now on, runs jobs as they fall due. */
   start(): void;
+  /** Waits for the jobs under way, and leaves the rest to the next start. */
   stop(): Promise<void>;
 }
 
@@ -134,10 +137,12 @@ export function createWorker(services: Services, jobs: Job[]): Worker {
   const { db, clock, log, signals } = services;
   const lanes = new Map<string, Promise<void>>();
   const warn = (err: unknown): void => log.warn({ err }, 'could not read the outbox');
+  const stopping = new AbortController();
   let looking: Promise<void> | undefined;
   let stopWaking = (): void => undefined;
 
   async function openLanes(): Promise<void> {
+    if (stopping.signal.aborted) return;
     const due = await db
       .selectFrom('jobs')
       .select('kind')
@@ -148,7 +153,7 @@ export function createWorker(services: Services, jobs: Job[]): Worker {
       if (lanes.has(kind.kind) || !due.some((row) => row.kind === kind.kind)) continue;
       lanes.set(
         kind.kind,
-        runDue(services, kind)
+        runDue(services, kind, stopping.signal)
           .catch(warn)
           .finally(() => lanes.delete(kind.kind)),
       );
@@ -177,6 +182,7 @@ export function createWorker(services: Services, jobs: Job[]): Worker {
       };
     },
     async stop() {
+      stopping.abort();
       stopWaking();
       await looking;
       await Promise.all(lanes.values());

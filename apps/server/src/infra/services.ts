@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Db } from './database';
@@ -47,6 +48,15 @@ export async function write<Result>(
     if (retries === 0 || (error as { code?: string }).code !== POSTGRES_DEADLOCK) throw error;
     return write(services, work, retries - 1);
   }
+}
+
+/** Repeats a write, which says how many rows it took, until a batch is not full. Requests get in between. */
+export async function writeInBatches(
+  services: Services,
+  batchSize: number,
+  work: (write: Write) => Promise<number>,
+): Promise<void> {
+  while ((await write(services, work)) === batchSize) await yieldToRequests();
 }
 
 /** Housekeeping that is safe to run at any time, and by several servers at once. */

@@ -16,9 +16,10 @@ export interface Signals {
   close(): Promise<void>;
 }
 
-/** Sent within a server after a time in which it could not hear the others. */
+/** Heard after a time in which this server could not hear the others, or one of them could not speak. */
 export const SIGNALS_MISSED = 'signals missed';
 const POSTGRES_CHANNEL = 'free_goods';
+const TIMEOUT = 10 * SECOND;
 
 interface Relay {
   forward(signals: Signal[]): void;
@@ -34,51 +35,72 @@ async function relayThroughPostgres(
   const closing = new AbortController();
   let client: pg.Client | undefined;
 
+  let waiting: Signal[] = [];
+  let flushed = Promise.resolve();
+
+  function receive({ payload = '' }: pg.Notification): void {
+    try {
+      const [sender, ...signal] = JSON.parse(payload);
+      if (sender !== origin) deliver(signal);
+    } catch (err) {
+      log.warn({ err }, 'could not read a signal');
+    }
+  }
+
   async function connect(): Promise<void> {
     const fresh = new pg.Client({
       connectionString: url,
+      application_name: 'free-goods signals',
       keepAlive: true,
-      connectionTimeoutMillis: 10 * SECOND,
+      keepAliveInitialDelayMillis: TIMEOUT,
+      connectionTimeoutMillis: TIMEOUT,
+      query_timeout: TIMEOUT,
     });
     fresh.on('error', (err) => log.warn({ err }, 'lost the connection for signals'));
-    fresh.on('notification', ({ payload = '[]' }) => {
-      const [sender, ...signal] = JSON.parse(payload);
-      if (sender !== origin) deliver(signal);
-    });
-    fresh.once('end', () => void reconnect());
-    await fresh.connect();
-    await fresh.query(`listen ${POSTGRES_CHANNEL}`);
-    client = fresh;
-    if (closing.signal.aborted) await fresh.end();
+    fresh.on('notification', receive);
+    try {
+      await fresh.connect();
+      await fresh.query(`listen ${POSTGRES_CHANNEL}`);
+      closing.signal.throwIfAborted();
+    } catch (error) {
+      await fresh.end();
+      throw error;
+    }
+    client = fresh.once('end', () => void reconnect());
   }
 
-  // A failed attempt ends its client too, and so leads to the next.
   async function reconnect(): Promise<void> {
     client = undefined;
-    await sleep(SECOND, undefined, { signal: closing.signal })
-      .then(connect)
-      .then(() => deliver([SIGNALS_MISSED]))
-      .catch(() => undefined);
+    while (!client && !closing.signal.aborted)
+      await sleep(SECOND, undefined, { signal: closing.signal })
+        .then(connect)
+        .catch(() => undefined);
+    if (!client) return;
+    deliver([SIGNALS_MISSED]);
+    flushed = flushed.then(flush);
+  }
+
+  async function flush(): Promise<void> {
+    const payloads = waiting.map((signal) => JSON.stringify([origin, ...signal]));
+    waiting = [];
+    if (payloads.length === 0) return;
+    const speaker = client;
+    try {
+      const notifyAll = 'select pg_notify($1, payload) from unnest($2::text[]) as payload';
+      if (await speaker?.query(notifyAll, [POSTGRES_CHANNEL, payloads])) return;
+    } catch (err) {
+      log.warn({ err }, 'could not pass signals on');
+      await speaker?.end();
+    }
+    // What was lost may have ended a sign-in, so the others are told once the connection is back.
+    waiting = [[SIGNALS_MISSED]];
   }
 
   await connect();
-  let waiting: string[] = [];
-  let flushed = Promise.resolve();
-  async function flush(): Promise<void> {
-    const payloads = waiting;
-    waiting = [];
-    if (payloads.length === 0) return;
-    await client
-      ?.query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [
-        POSTGRES_CHANNEL,
-        payloads,
-      ])
-      .catch((err: unknown) => log.warn({ err }, 'could not pass signals on'));
-  }
   return {
     // After the commit, not in it: NOTIFY holds a lock that would make all commits queue.
     forward(signals) {
-      for (const signal of signals) waiting.push(JSON.stringify([origin, ...signal]));
+      for (const signal of signals) waiting.push(signal);
       flushed = flushed.then(flush);
     },
     async close() {

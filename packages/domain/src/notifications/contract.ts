@@ -37,6 +37,7 @@ export interface LiveChange {
   id?: string;
 }
 
+export type LiveRequest = z.output<typeof liveRequest>;
 export type Notification = z.output<typeof notification>;
 export type PushTarget = z.output<typeof pushTarget>;
 

@@ -137,7 +137,7 @@ export async function markRead(
 ): Promise<string> {
   const { db } = write;
   await lockRow(db, 'threads', threadId);
-  const { readSeq, lastSeq } = await loadMembership(db, userId, threadId);
+  const { readSeq, lastSeq, otherId } = await loadMembership(db, userId, threadId);
   const nowRead = Math.max(readSeq, Math.min(upTo, lastSeq));
   const stillUnread = db
     .selectFrom('messages')
@@ -152,5 +152,10 @@ export async function markRead(
     .where('user_id', '=', userId)
     .execute();
   if (nowRead === lastSeq) await markNotificationsRead(write, userId, { refId: threadId });
+  if (nowRead > readSeq) {
+    announce(write, { changed: 'unread' }, userId);
+    for (const memberId of [userId, otherId])
+      announce(write, { changed: 'messages', id: threadId }, memberId);
+  }
   return threadId;
 }

@@ -1,13 +1,19 @@
 // Follows each reservation and pledge through its thread's lines, to know when a taker has gone quiet.
 import type { Message } from '@free-goods/domain/chat';
+import type { NotificationKind } from '@free-goods/domain/notifications';
 import { sql } from 'kysely';
 import { HOUR } from '../../infra/clock';
-import { type Chore, type Write, write } from '../../infra/services';
-import { notify } from '../notifications';
+import { type Chore, type Write, writeInBatches } from '../../infra/services';
+import { announce } from '../live';
+import { notify, retractNotifications } from '../notifications';
 
 export const QUIET_TIME = 48 * HOUR;
 /** How long after the agreed time a pickup counts as missed. */
 export const PICKUP_GRACE = HOUR;
+const OFFERS_PER_WRITE = 200;
+
+/** These speak of the pickup as it stands, so they would be false of the next one. */
+const passingNotices: NotificationKind[] = ['proposed', 'agreed', 'reminder', 'overdue'];
 
 const openings: Message['kind'][] = ['reserved', 'pledged'];
 const endings: Message['kind'][] = [
@@ -29,9 +35,13 @@ interface Line {
 }
 
 export async function followHandover(
-  { db, now }: Write,
+  current: Write,
   { threadId, senderId, readerId, kind }: Line,
 ): Promise<void> {
+  const { db, now } = current;
+  if (kind === 'proposed' || endings.includes(kind))
+    for (const userId of [senderId, readerId])
+      await retractNotifications(current, userId, threadId, passingNotices);
   if (openings.includes(kind)) {
     const releaseAt = kind === 'reserved' ? now + QUIET_TIME : null;
     await db
@@ -42,24 +52,31 @@ export async function followHandover(
     await db.deleteFrom('handovers').where('thread_id', '=', threadId).execute();
   } else {
     // A word from the taker restarts the wait, unless an agreed pickup is still to come.
-    await db
+    const { numUpdatedRows } = await db
       .updateTable('handovers')
       .set({ release_at: now + QUIET_TIME, release_told_at: null })
       .where('thread_id', '=', threadId)
       .where('owner_id', '<>', senderId)
       .where('release_at', 'is not', null)
       .where(sql<boolean>`(agreed_at is null or pickup_at + ${PICKUP_GRACE} <= ${now})`)
-      .execute();
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows > 0) await retractNotifications(current, readerId, threadId, ['overdue']);
   }
 }
 
 /** Only ever an offer: nothing is cancelled without the giver. */
 export const offerReleases: Chore = (services) =>
-  write(services, async (current) => {
+  writeInBatches(services, OFFERS_PER_WRITE, async (current) => {
     const { db, now } = current;
+    const due = db
+      .selectFrom('handovers')
+      .select('thread_id')
+      .where('release_told_at', 'is', null)
+      .where('release_at', '<=', now);
     const overdue = await db
       .updateTable('handovers')
       .set({ release_told_at: now })
+      .where('thread_id', 'in', due.limit(OFFERS_PER_WRITE))
       .where('release_told_at', 'is', null)
       .where('release_at', '<=', now)
       .returning(['thread_id', 'owner_id'])
@@ -72,5 +89,7 @@ export const offerReleases: Chore = (services) =>
         .where('user_id', '=', owner_id)
         .executeTakeFirstOrThrow();
       await notify(current, owner_id, { kind: 'overdue', refId: thread_id, actorId: other_id });
+      announce(current, { changed: 'handover', id: thread_id }, owner_id);
     }
+    return overdue.length;
   });

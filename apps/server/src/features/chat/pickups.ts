@@ -7,7 +7,7 @@ import { lockRow } from '../../infra/database';
 import { enqueue, job } from '../../infra/outbox';
 import { type Services, type Write, write } from '../../infra/services';
 import { showOwnUser } from '../accounts';
-import { notify } from '../notifications';
+import { notify, retractNotifications } from '../notifications';
 import { append } from './commands';
 import { PICKUP_GRACE, QUIET_TIME } from './handovers';
 import { showThread } from './queries';
@@ -98,6 +98,7 @@ export async function agreePickup(
     .set({ agreed_at: now, ...releaseFrom(at + PICKUP_GRACE) })
     .where('thread_id', '=', threadId)
     .execute();
+  await retractNotifications(current, userId, threadId, ['overdue']);
   if (at - REMINDER_LEAD > now)
     await enqueue(current, remind, { threadId, seq }, { runAt: at - REMINDER_LEAD });
   return threadId;

@@ -16,6 +16,7 @@ function memberships(db: Db, userId: string) {
     .innerJoin('users', 'users.id', 'mine.other_id')
     .select([
       'mine.user_id as userId',
+      'mine.other_id as otherId',
       'users.deleted_at as otherDeletedAt',
       'mine.read_seq as readSeq',
       'theirs.read_seq as otherReadSeq',
@@ -35,8 +36,16 @@ function threadRows(db: Db, userId: string) {
     .select(['users.created_at', 'given', 'collected'])
     .leftJoin('handovers', 'handovers.thread_id', 'threads.id')
     .select(['owner_id', 'pickup_seq', 'pickup_at', 'proposed_by', 'agreed_at', 'release_at'])
+    .select((eb) =>
+      eb
+        .selectFrom('pledges')
+        .innerJoin('campaigns', 'campaigns.id', 'campaign_id')
+        .select('end_at')
+        .whereRef('pledges.id', '=', 'threads.ref_id')
+        .as('campaignEndAt'),
+    )
     .select(['threads.kind as threadKind', 'ref_id as refId', 'title', 'photo'])
-    .select(['mine.other_id as otherId', 'display_name as otherName', 'mine.unread_count as unreadCount']);
+    .select(['display_name as otherName', 'mine.unread_count as unreadCount']);
 }
 
 // Another person's thread is answered like one that does not exist.

@@ -11,6 +11,7 @@ export interface Reader {
 /** A member's place in a thread, beside the other's. */
 export interface Membership {
   userId: string;
+  otherId: string;
   readSeq: number;
   otherReadSeq: number;
   lastSeq: number;
@@ -32,7 +33,7 @@ type ThreadRow = Tables['messages'] &
     owner_id: string | null;
     threadKind: Thread['kind'];
     refId: string;
-    otherId: string;
+    campaignEndAt: number | null;
     otherName: string;
     unreadCount: number;
   };
@@ -58,9 +59,14 @@ export function messageView(row: Tables['messages'], member: Membership): Messag
   };
 }
 
+/** A pledge ends with its campaign's time, whether or not a chore has closed it yet. */
+function isUnderWay({ owner_id, campaignEndAt }: ThreadRow, now: number): boolean {
+  return owner_id !== null && (campaignEndAt === null || now < campaignEndAt);
+}
+
 function actionsOf(row: ThreadRow, now: number): Thread['actions'] {
   if (!isWritable(row)) return [];
-  if (row.owner_id === null) return ['write'];
+  if (!isUnderWay(row, now)) return ['write'];
   const actions: Thread['actions'] = ['write', 'plan'];
   if (row.proposed_by === row.otherId && row.agreed_at === null && now < (row.pickup_at ?? 0))
     actions.push('agree');
@@ -80,7 +86,10 @@ export function threadView(row: ThreadRow, now: number): Thread {
     other: { id: row.otherId, displayName: row.otherName, deleted: row.otherDeletedAt !== null },
     record: recordView(row),
     actions: actionsOf(row, now),
-    pickup: seq === null || at === null ? null : { seq, at: toIso(at), agreed: row.agreed_at !== null },
+    pickup:
+      seq === null || at === null || !isUnderWay(row, now)
+        ? null
+        : { seq, at: toIso(at), agreed: row.agreed_at !== null },
     subject: { title: row.title, photo: row.photo },
     lastMessage,
     lastMessageAt: lastMessage.sentAt,

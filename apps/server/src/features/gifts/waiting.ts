@@ -1,9 +1,8 @@
 // People who wait for a reserved gift, and gifts that wait for a taker.
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { Refusal } from '@free-goods/domain/api';
 import { roleOf } from '@free-goods/domain/gifts';
 import { DAY } from '../../infra/clock';
-import { type Chore, type Write, write } from '../../infra/services';
+import { type Chore, type Write, writeInBatches } from '../../infra/services';
 import { markNotificationsRead, notify } from '../notifications';
 import { lockVisibleGift } from './locks';
 import { type GiftRow, updateGift } from './storage';
@@ -51,8 +50,8 @@ export async function confirmGift(current: Write, userId: string, id: string): P
   return id;
 }
 
-export const askAboutOldGifts: Chore = async (services) => {
-  const count = await write(services, async (current) => {
+export const askAboutOldGifts: Chore = (services) =>
+  writeInBatches(services, GIFTS_PER_WRITE, async (current) => {
     const { db, now } = current;
     const unclaimed = db
       .selectFrom('gifts')
@@ -72,5 +71,3 @@ export const askAboutOldGifts: Chore = async (services) => {
       if (sanctions === 0) await notify(current, owner_id, { kind: 'stillThere', refId: id });
     return asked.length;
   });
-  if (count === GIFTS_PER_WRITE) await yieldToRequests().then(() => askAboutOldGifts(services));
-};

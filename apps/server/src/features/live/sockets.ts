@@ -1,29 +1,39 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
 import { Refusal } from '@free-goods/domain/api';
-import { type LiveChange, liveRequest } from '@free-goods/domain/notifications';
+import { type LiveChange, type LiveRequest, liveRequest } from '@free-goods/domain/notifications';
 import { SECOND } from '../../infra/clock';
 import type { Authenticate } from '../../infra/http/callers';
 import type { Route } from '../../infra/http/routes';
 import type { Services } from '../../infra/services';
 import { SIGNALS_MISSED } from '../../infra/signals';
 import { channelOf, watchChannelOf } from './announce';
+import { upgradesAt } from './upgrades';
 
+const PATH = '/live';
 const BEAT = 30 * SECOND;
-/** A socket is closed after an hour, as its token expires. The app opens another. */
+/** A socket is closed after an hour, a token's lifetime. The app opens another. */
 const LIFETIME_BEATS = 120;
 const MAX_SOCKETS_PER_USER = 20;
 const MAX_REQUESTS_PER_BEAT = 120;
-const closing = { refused: 4401, again: 1012, misused: 1008 };
+const MAX_UNSENT_BYTES = 64 * 1024;
+const closing = { refused: 4401, again: 1012, failed: 1011, misused: 1008 };
 const READY = JSON.stringify({ changed: 'ready' } satisfies LiveChange);
 
 interface Hub {
   services: Services;
   authenticate: Authenticate;
-  beats: Set<() => void>;
   socketCounts: Map<string, number>;
 }
 
-function serve(socket: WebSocket, { services: { signals }, authenticate, beats, socketCounts }: Hub): void {
+function readRequest(text: string): LiveRequest | undefined {
+  try {
+    return liveRequest.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}
+
+function serve(socket: WebSocket, { services: { signals, log }, authenticate, socketCounts }: Hub): void {
   const cleanUps: (() => void)[] = [];
   let watches: (() => void)[] = [];
   let state: 'new' | 'checking' | 'ready' = 'new';
@@ -31,10 +41,10 @@ function serve(socket: WebSocket, { services: { signals }, authenticate, beats, 
   const pass = (change: string | undefined): void => socket.send(change ?? '');
 
   function beat(): void {
-    if (!answered || (age > 0 && state !== 'ready')) socket.terminate();
-    else if (age >= LIFETIME_BEATS) socket.close(closing.again);
+    if (!answered || state !== 'ready' || socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+    else if (++age >= LIFETIME_BEATS) socket.close(closing.again);
     else socket.ping();
-    [age, requests, answered] = [age + 1, 0, false];
+    [requests, answered] = [0, false];
   }
 
   function count(userId: string, change: number): number {
@@ -61,25 +71,28 @@ function serve(socket: WebSocket, { services: { signals }, authenticate, beats, 
   }
 
   async function receive(text: string): Promise<void> {
-    const request = liveRequest.parse(JSON.parse(text));
-    if (++requests > MAX_REQUESTS_PER_BEAT) return socket.close(closing.misused);
+    const request = readRequest(text);
+    if (!request || ++requests > MAX_REQUESTS_PER_BEAT) return socket.close(closing.misused);
     if ('token' in request && state === 'new') return signIn(request.token);
     if (!('watch' in request) || state !== 'ready') return socket.close(closing.misused);
     for (const stop of watches) stop();
-    watches = request.watch.map((id) => signals.listen(watchChannelOf(id), pass));
+    watches = [...new Set(request.watch)].map((id) => signals.listen(watchChannelOf(id), pass));
   }
 
-  beats.add(beat);
+  // Each socket has its own beat, so that thousands are not pinged at once.
+  const timer = setInterval(beat, BEAT).unref();
   socket.on('pong', () => {
     answered = true;
   });
   socket.on('message', (data) =>
-    receive(String(data)).catch((error: unknown) =>
-      socket.close(error instanceof Refusal ? closing.refused : closing.misused),
-    ),
+    receive(String(data)).catch((err: unknown) => {
+      if (err instanceof Refusal) return socket.close(closing.refused);
+      log.error({ err }, 'could not check a socket');
+      socket.close(closing.failed);
+    }),
   );
   socket.on('close', () => {
-    beats.delete(beat);
+    clearInterval(timer);
     for (const stop of [...cleanUps, ...watches]) stop();
   });
 }
@@ -87,22 +100,16 @@ function serve(socket: WebSocket, { services: { signals }, authenticate, beats, 
 /** The token comes as the first message, so that it is in no URL and no proxy's log. */
 export const liveRoute: Route = (root, services) =>
   root.register(async (app) => {
-    await app.register(websocket, {
-      options: { maxPayload: 1024 },
-      errorHandler: (_, socket) => socket.terminate(),
-    });
-    const hub: Hub = { services, authenticate: app.authenticate, beats: new Set(), socketCounts: new Map() };
-    const timer = setInterval(() => {
-      for (const beat of hub.beats) beat();
-    }, BEAT).unref();
     const dropAll = (): void => {
       for (const socket of app.websocketServer.clients) socket.terminate();
     };
+    await app.register(websocket, {
+      options: { maxPayload: 1024, server: upgradesAt(app.server, PATH) },
+      errorHandler: (_, socket) => socket.terminate(),
+      preClose: async () => dropAll(),
+    });
     // An app that connects again fetches what it missed, and has its sign-in checked.
     services.signals.listen(SIGNALS_MISSED, dropAll);
-    app.addHook('preClose', async () => {
-      clearInterval(timer);
-      dropAll();
-    });
-    app.get('/live', { websocket: true, schema: { hide: true } }, (socket) => serve(socket, hub));
+    const hub: Hub = { services, authenticate: app.authenticate, socketCounts: new Map() };
+    app.get(PATH, { websocket: true }, (socket) => serve(socket, hub));
   });

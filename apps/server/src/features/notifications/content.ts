@@ -1,10 +1,13 @@
 import type { Language } from '@free-goods/domain/accounts';
 import { locales, type NotificationKind, notificationText, screenOf } from '@free-goods/domain/notifications';
+import { DAY } from '../../infra/clock';
 import type { Db } from '../../infra/database';
 import type { Services } from '../../infra/services';
 import { noticesFor } from './inbox';
 
 export const APP_NAME = 'Free Goods';
+/** After this long a push is no news, for us or for a push service. */
+export const PUSH_LIFETIME = DAY;
 
 interface Worded {
   kind: NotificationKind;
@@ -33,7 +36,7 @@ export function textOf({ kind, actor_name, pickup_at, pickup_zone }: Worded, lan
 export interface PushJob {
   userId: string;
   refId: string;
-  kind: NotificationKind;
+  noticeId: string;
   address: string;
 }
 
@@ -42,10 +45,10 @@ export interface Push {
   webKeys: string | null;
 }
 
-/** Gives nothing if the sign-in has ended since, or the switch is off, or the notice is read or blocked. */
+/** Gives nothing if the sign-in has ended, the switch is off, or the notice is read, blocked, replaced or old. */
 export async function pushFor(
   { db, clock }: Services,
-  { userId, refId, kind, address }: PushJob,
+  { userId, refId, noticeId, address }: PushJob,
 ): Promise<Push | undefined> {
   const row = await noticesFor(db, userId)
     .innerJoin('users as reader', 'reader.id', 'notifications.user_id')
@@ -53,7 +56,8 @@ export async function pushFor(
     .innerJoin('sign_ins', 'sign_ins.id', 'sign_in_id')
     .select(['reader.language', 'web_keys'])
     .where('ref_id', '=', refId)
-    .where('kind', '=', kind)
+    .where('notifications.id', '=', noticeId)
+    .where('notifications.created_at', '>', clock.now() - PUSH_LIFETIME)
     .where('stage', '<>', 'read')
     .where('address', '=', address)
     .where('reader.wants_push', '=', 1)
@@ -61,7 +65,7 @@ export async function pushFor(
     .executeTakeFirst();
   return (
     row && {
-      content: { title: APP_NAME, body: textOf(row, row.language), path: screenOf(kind, refId) },
+      content: { title: APP_NAME, body: textOf(row, row.language), path: screenOf(row.kind, refId) },
       webKeys: row.web_keys,
     }
   );

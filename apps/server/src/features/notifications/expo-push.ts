@@ -1,11 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Expo, ExpoPushReceipt, ExpoPushTicket } from 'expo-server-sdk';
-import { DAY, MINUTE } from '../../infra/clock';
+import { DAY, MINUTE, SECOND } from '../../infra/clock';
 import { enqueue, type Job } from '../../infra/outbox';
 import { type Services, write } from '../../infra/services';
-import { dropPushTarget, type PushJob, pushFor } from './content';
+import { dropPushTarget, PUSH_LIFETIME, type PushJob, pushFor } from './content';
 
 /** Expo asks for this wait, and keeps a receipt for a day. */
 const RECEIPT_DELAY = 15 * MINUTE;
+const PUSHES_PER_SECOND = 600;
+const TIMEOUT = 20 * SECOND;
 
 interface Receipt {
   id: string;
@@ -13,9 +16,22 @@ interface Receipt {
   push: PushJob;
 }
 
-async function expoClient({ settings }: Services): Promise<Expo> {
-  const sdk = await import('expo-server-sdk');
-  return new sdk.Expo({ accessToken: settings.expoAccessToken });
+/** The SDK has no deadline of its own, and would wait for longer than a job is left to one server. */
+async function askExpo<Answer>(
+  { settings }: Services,
+  ask: (expo: Expo) => Promise<Answer>,
+): Promise<Answer> {
+  const [sdk, { Agent }] = await Promise.all([import('expo-server-sdk'), import('undici')]);
+  const httpAgent = new Agent();
+  const hangUp = (): void => void httpAgent.destroy();
+  const deadline = AbortSignal.timeout(TIMEOUT);
+  deadline.addEventListener('abort', hangUp);
+  try {
+    return await ask(new sdk.Expo({ accessToken: settings.expoAccessToken, httpAgent }));
+  } finally {
+    deadline.removeEventListener('abort', hangUp);
+    hangUp();
+  }
 }
 
 /** Acts on a ticket or a receipt, and says whether to send the push again. */
@@ -31,31 +47,36 @@ async function shouldResend(
   return reason === 'MessageRateExceeded';
 }
 
+/** At the first failure the rest wait too, so that a service that hangs costs one deadline. */
+async function sendOneByOne(services: Services, jobs: PushJob[]): Promise<PushJob[]> {
+  const again: PushJob[] = [];
+  for (const [index, job] of jobs.entries()) {
+    const failed = await send(services, [job]).catch(() => undefined);
+    if (!failed) return [...again, ...jobs.slice(index)];
+    again.push(...failed);
+  }
+  return again;
+}
+
 async function send(services: Services, jobs: PushJob[]): Promise<PushJob[]> {
   const due = [];
   for (const job of jobs) {
     const push = await pushFor(services, job);
     if (!push) continue;
     const { title, body, path } = push.content;
-    due.push({
-      job,
-      message: { to: job.address, title, body, data: { path }, sound: 'default', priority: 'high' } as const,
-    });
+    const manner = { sound: 'default', priority: 'high', ttl: PUSH_LIFETIME / SECOND } as const;
+    due.push({ job, message: { to: job.address, title, body, data: { path }, ...manner } });
   }
   if (due.length === 0) return [];
+  const messages = due.map(({ message }) => message);
   let tickets: ExpoPushTicket[];
   try {
-    tickets = await (await expoClient(services)).sendPushNotificationsAsync(
-      due.map(({ message }) => message),
-    );
+    tickets = await askExpo(services, (expo) => expo.sendPushNotificationsAsync(messages));
   } catch (err) {
     if ((err as { statusCode?: number }).statusCode !== 400) throw err;
     services.log.warn({ err }, 'Expo refused a request');
     // One token of another project has the whole request refused, so each gets a request of its own.
-    const again = [];
-    for (const { job } of due.length > 1 ? due : [])
-      again.push(...(await send(services, [job]).catch(() => [job])));
-    return again;
+    return due.length > 1 ? sendOneByOne(services, jobs) : [];
   }
   const again: PushJob[] = [];
   const accepted: { id: string; push: PushJob }[] = [];
@@ -74,6 +95,7 @@ async function send(services: Services, jobs: PushJob[]): Promise<PushJob[]> {
         { ...options, userId: push.userId },
       );
   });
+  await sleep(Math.ceil((due.length * SECOND) / PUSHES_PER_SECOND));
   return again;
 }
 
@@ -83,9 +105,8 @@ export const checkReceipts: Job<Receipt> = {
   kind: 'check receipts at Expo',
   batchSize: 300,
   async run(services, awaited) {
-    const receipts = await (await expoClient(services)).getPushNotificationReceiptsAsync(
-      awaited.map(({ id }) => id),
-    );
+    const ids = awaited.map(({ id }) => id);
+    const receipts = await askExpo(services, (expo) => expo.getPushNotificationReceiptsAsync(ids));
     for (const { id, push } of awaited) {
       const receipt = receipts[id];
       if (receipt && (await shouldResend(services, receipt, push)))

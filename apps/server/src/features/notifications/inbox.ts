@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@free-goods/domain/api';
 import type { Notification, NotificationKind } from '@free-goods/domain/notifications';
 import { sql } from 'kysely';
 import { toIso } from '../../infra/clock';
-import type { Db } from '../../infra/database';
+import { type Db, isAnyOf } from '../../infra/database';
 import { mapPage, readCursor, toPage } from '../../infra/paging';
 import type { Write } from '../../infra/services';
 import { blockBetween } from '../blocks';
@@ -11,18 +11,22 @@ import { announce } from '../live';
 /** A block ends what was open. The blocked user hears of that as of any other cancellation. */
 const endings: NotificationKind[] = ['cancelled', 'unpledged', 'given'];
 
-/** A user's notifications, without those that a block has since come between. */
-export function noticesFor(db: Db, userId: string) {
+/** A user's notifications, without those that a block has come between. */
+function visibleTo(db: Db, userId: string) {
   return db
     .selectFrom('notifications')
-    .leftJoin('users as actor', 'actor.id', 'actor_id')
-    .leftJoin('handovers', 'handovers.thread_id', 'notifications.ref_id')
-    .selectAll('notifications')
-    .select(['actor.display_name as actor_name', 'pickup_at', 'pickup_zone'])
     .where('notifications.user_id', '=', userId)
     .where((eb) =>
       eb('notifications.kind', 'in', endings).or(eb.not(blockBetween(userId, eb.ref('actor_id')))),
     );
+}
+
+export function noticesFor(db: Db, userId: string) {
+  return visibleTo(db, userId)
+    .leftJoin('users as actor', 'actor.id', 'actor_id')
+    .leftJoin('handovers', 'handovers.thread_id', 'notifications.ref_id')
+    .selectAll('notifications')
+    .select(['actor.display_name as actor_name', 'pickup_at', 'pickup_zone']);
 }
 
 export async function listNotifications(
@@ -64,10 +68,8 @@ export async function listNotifications(
 const unreadStages = ['new', 'mailed'] as const;
 
 export async function countUnreadNotifications(db: Db, userId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('notifications')
+  const { count } = await visibleTo(db, userId)
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('user_id', '=', userId)
     .where('stage', 'in', unreadStages)
     .executeTakeFirstOrThrow();
   return count;
@@ -76,16 +78,32 @@ export async function countUnreadNotifications(db: Db, userId: string): Promise<
 export async function markNotificationsRead(
   write: Write,
   userId: string,
-  { refId, actorId, upTo = write.now }: { refId?: string; actorId?: string; upTo?: number },
+  { refId, actorId, upTo }: { refId?: string; actorId?: string; upTo?: number },
 ): Promise<void> {
   let unread = write.db
     .updateTable('notifications')
     .set({ stage: 'read' })
     .where('user_id', '=', userId)
-    .where('stage', 'in', unreadStages)
-    .where('created_at', '<=', upTo);
+    .where('stage', 'in', unreadStages);
+  if (upTo !== undefined) unread = unread.where('created_at', '<=', upTo);
   if (refId) unread = unread.where('ref_id', '=', refId);
   if (actorId) unread = unread.where('actor_id', '=', actorId);
   const { numUpdatedRows } = await unread.executeTakeFirstOrThrow();
   if (numUpdatedRows > 0) announce(write, { changed: 'unread' }, userId);
+}
+
+/** Takes back what is no longer true, from the inbox and from any push or mail that has yet to go out. */
+export async function retractNotifications(
+  write: Write,
+  userId: string,
+  refId: string,
+  kinds: NotificationKind[],
+): Promise<void> {
+  const { numDeletedRows } = await write.db
+    .deleteFrom('notifications')
+    .where('user_id', '=', userId)
+    .where('ref_id', '=', refId)
+    .where(isAnyOf(write.db, 'kind', kinds))
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows > 0) announce(write, { changed: 'unread' }, userId);
 }

@@ -3,7 +3,12 @@ import { checkReceipts, sendExpoPushes } from './expo-push';
 import { mailDigest } from './mail';
 import { sendWebPush } from './web-push';
 
-export { countUnreadNotifications, listNotifications, markNotificationsRead } from './inbox';
+export {
+  countUnreadNotifications,
+  listNotifications,
+  markNotificationsRead,
+  retractNotifications,
+} from './inbox';
 export { notify } from './notify';
 export { notificationRoutes } from './routes';
 

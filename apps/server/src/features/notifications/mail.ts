@@ -18,6 +18,11 @@ const wordings: Record<Language, { several: string; stop: string }> = {
   de: { several: 'Es gibt Neuigkeiten für dich', stop: 'Diese E-Mails abbestellen:' },
 };
 
+/** A mail program would decode a name of the form `=?…?=` into anything. An invisible joiner breaks the form. */
+function asHeaderText(text: string): string {
+  return text.replaceAll('=?', '=\u2060?');
+}
+
 export async function scheduleMail(current: Write, userId: string): Promise<void> {
   if (current.settings.mail)
     await enqueue(current, mailDigest, { userId }, { userId, key: userId, runAt: current.now + MAIL_DELAY });
@@ -43,7 +48,7 @@ export const mailDigest = job<{ userId: string }>('mail what is unread', async (
       );
     await mailer.send({
       to: user.email,
-      subject: `${APP_NAME}: ${due.length === 1 ? textOf(latest, user.language) : several}`,
+      subject: `${APP_NAME}: ${due.length === 1 ? asHeaderText(textOf(latest, user.language)) : several}`,
       text: [...lines, `${stop}\n${settings.publicUrl}/app/unsubscribe#token=${user.mail_key}`].join('\n\n'),
       headers: {
         'List-Unsubscribe': `<${settings.publicUrl}/auth/unsubscribe?token=${user.mail_key}>`,

@@ -35,10 +35,13 @@ export async function notify(write: Write, userId: string, { kind, refId, actorI
     .insertInto('notifications')
     .values({ user_id: userId, ref_id: refId, kind, stage: 'new', ...fresh })
     .onConflict((conflict) =>
-      // What was mailed and is still unread is not mailed again.
+      // One mail is enough for a run of messages that nobody has read.
       conflict.columns(['user_id', 'ref_id', 'kind']).doUpdateSet({
         ...fresh,
-        stage: sql`case notifications.stage when 'mailed' then 'mailed' else 'new' end`,
+        stage:
+          kind === 'message'
+            ? sql`case notifications.stage when 'mailed' then 'mailed' else 'new' end`
+            : 'new',
       }),
     )
     .execute();
@@ -48,7 +51,7 @@ export async function notify(write: Write, userId: string, { kind, refId, actorI
       await enqueue(
         write,
         web_keys ? sendWebPush : sendExpoPushes,
-        { userId, refId, kind, address },
+        { userId, refId, noticeId: fresh.id, address },
         { userId },
       );
   if (user.wants_mail && user.mail_key) await scheduleMail(write, userId);

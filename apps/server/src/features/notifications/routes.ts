@@ -1,6 +1,6 @@
-import { invalidField } from '@free-goods/domain/api';
+import { invalidField, Refusal } from '@free-goods/domain/api';
 import { notificationApi, type PushTarget } from '@free-goods/domain/notifications';
-import { lockName } from '../../infra/database';
+import { lockName, lockRow } from '../../infra/database';
 import type { Caller } from '../../infra/http/callers';
 import { command, type Route, route, showNothing } from '../../infra/http/routes';
 import type { Write } from '../../infra/services';
@@ -16,6 +16,13 @@ async function setPushTarget(
   const isWeb = 'endpoint' in target;
   if (isWeb) ensureReachable(settings, target.endpoint, target.keys.p256dh);
   const address = isWeb ? new URL(target.endpoint).href : target.expoToken;
+  await lockRow(db, 'sign_ins', signInId);
+  // A sign-out may have come first.
+  await db
+    .selectFrom('sign_ins')
+    .select('id')
+    .where('id', '=', signInId)
+    .executeTakeFirstOrThrow(() => new Refusal('UNAUTHORIZED'));
   await lockName(db, address);
   await db
     .deleteFrom('push_targets')

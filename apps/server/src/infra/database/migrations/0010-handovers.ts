@@ -22,9 +22,9 @@ export async function addHandovers(db: Kysely<unknown>): Promise<void> {
     .columns(['release_told_at', 'release_at'])
     .execute();
   await sql`insert into handovers (thread_id, owner_id, release_at)
-    select gifts.thread_id, owner_id, last_message_at + 172800000 from gifts
-    join thread_members on thread_members.thread_id = gifts.thread_id and user_id = owner_id
-    where state = 'reserved' and collected_at is null`.execute(db);
+    select thread_id, owner_id, 48 * 3600000 + (
+      select max(sent_at) from messages where messages.thread_id = gifts.thread_id and sender_id = reserved_by
+    ) from gifts where state = 'reserved' and collected_at is null`.execute(db);
   await sql`insert into handovers (thread_id, owner_id)
     select thread_id, owner_id from pledges join campaigns on campaigns.id = campaign_id
     where pledges.state in ('pending', 'accepted')`.execute(db);
@@ -50,6 +50,7 @@ export async function addHandovers(db: Kysely<unknown>): Promise<void> {
     .addColumn('user_id', key, refersTo('users.id'))
     .addPrimaryKeyConstraint('gift_watches_key', ['gift_id', 'user_id'])
     .execute();
+  await db.schema.createIndex('gift_watches_by_user').on('gift_watches').column('user_id').execute();
   await db.schema.alterTable('gifts').addColumn('asked_at', 'bigint').execute();
   await db.schema
     .createIndex('gifts_by_age')
