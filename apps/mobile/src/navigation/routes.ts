@@ -1,4 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type RootParams = {
   Welcome: undefined;
@@ -27,6 +27,8 @@ export type RootParams = {
   Legal: undefined;
   Notice: { link?: string } | undefined;
 };
+
+export const Stack = createNativeStackNavigator<RootParams>();
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 

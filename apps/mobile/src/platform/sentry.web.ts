@@ -7,7 +7,7 @@ export const startSentry: typeof Native.startSentry = async (dsn, beforeSend) =>
 
   function capture(error: unknown, tags: Record<string, string> = {}): void {
     const captureContext = { tags, user: { id: userId } };
-    client ??= import('@sentry/browser').then(
+    client ??= import('./sentry-client.web').then(
       ({ BrowserClient, defaultStackParser: stackParser, makeFetchTransport: transport }) =>
         new BrowserClient({
           dsn,
