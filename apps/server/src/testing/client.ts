@@ -9,7 +9,8 @@ export function plainImage(width = 64, height = 48) {
 }
 
 /** A plain HTTP client, as any other program would be. */
-export function clientFor(url: string, token?: string) {
+export function clientFor(url: string, firstToken?: string) {
+  let token = firstToken;
   async function send(method: string, path: string, content?: unknown, headers = {}) {
     const isJson = content !== undefined && !(content instanceof FormData);
     const response = await fetch(url + path, {
@@ -21,9 +22,17 @@ export function clientFor(url: string, token?: string) {
       },
       body: isJson ? JSON.stringify(content) : content,
     });
-    return { status: response.status, headers: response.headers, body: await response.json() };
+    const isFile = !response.headers.get('content-type')?.includes('application/json');
+    const body = isFile ? Buffer.from(await response.arrayBuffer()) : await response.json();
+    return { status: response.status, headers: response.headers, body };
   }
   return {
+    send,
+    async signIn(email: string, password = PASSWORD) {
+      const answer = await send('POST', '/auth/login', { email, password });
+      token = answer.body.token;
+      return answer;
+    },
     get: (path: string) => send('GET', path),
     post: (path: string, content?: unknown, headers = {}) => send('POST', path, content, headers),
     patch: (path: string, content: unknown) => send('PATCH', path, content),
@@ -60,5 +69,34 @@ export async function signUp(url: string, account = {}) {
   }
   const publish = async (changes = {}, photo?: Buffer) =>
     (await client.post('/gifts', await giftInput(changes, photo))).body;
-  return { ...client, ...credentials, id: credentials.user.id, email: details.email, giftInput, publish };
+  async function launch(changes = {}) {
+    const { photos, location } = await giftInput();
+    const items = [{ name: 'Chair', quantityNeeded: 4 }];
+    const input = {
+      title: 'A room for homework',
+      goal: '',
+      coverPhoto: photos[0],
+      location,
+      durationDays: 10,
+      items,
+    };
+    return (await client.post('/campaigns', { ...input, ...changes })).body;
+  }
+  const pledge = async ({ id, items }, quantity = 1) =>
+    (await client.post(`/campaigns/${id}/pledges`, { campaignItemId: items[0].id, quantity })).body;
+  const list = async (path: string) => (await client.get(path)).body.items;
+  const signInAgain = () => client.signIn(details.email, details.password);
+  const { id } = credentials.user;
+  return {
+    ...client,
+    ...credentials,
+    id,
+    email: details.email,
+    giftInput,
+    publish,
+    launch,
+    pledge,
+    list,
+    signInAgain,
+  };
 }

@@ -7,6 +7,7 @@ import { createServer } from '../app';
 import { newId } from '../infra/ids';
 import { readSettings } from '../infra/settings';
 import { clientFor, signUp } from './client';
+import { withModeration } from './moderation';
 
 async function freshPostgres(adminUrl: string) {
   const name = `test_${newId()}`;
@@ -23,23 +24,42 @@ export async function startServer(env = {}) {
   const DATABASE_URL = process.env.TEST_DATABASE_URL && (await freshPostgres(process.env.TEST_DATABASE_URL));
   let now = Date.UTC(2027, 0, 1);
   const log: string[] = [];
-  const server = await createServer(readSettings({ DATA_DIR, DATABASE_URL, ...env }), {
-    clock: { now: () => now },
-    logStream: { write: (line) => log.push(line) },
-  });
-  const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
-  onTestFinished(() => server.close().then(() => rm(DATA_DIR, { recursive: true })));
-  return {
-    ...server,
-    url,
-    log,
-    nobody: clientFor(url),
-    user: (account = {}) => signUp(url, account),
-    users: (count: number) => Promise.all(Array.from({ length: count }, () => signUp(url))),
-    wait(milliseconds: number) {
-      now += milliseconds;
-    },
-  };
+  onTestFinished(() => rm(DATA_DIR, { recursive: true }));
+
+  async function open() {
+    const server = await createServer(readSettings({ DATA_DIR, DATABASE_URL, ...env }), {
+      clock: { now: () => now },
+      logStream: { write: (line) => log.push(line) },
+    });
+    const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+    let closed: Promise<void>;
+    const close = () => (closed ??= server.close());
+    onTestFinished(close);
+    return {
+      ...server,
+      url,
+      log,
+      close,
+      /** Another server, at another port, with the same data and clock. */
+      restart: () => close().then(open),
+      nobody: clientFor(url),
+      user: (account = {}) => signUp(url, account),
+      users: (count: number) => Promise.all(Array.from({ length: count }, () => signUp(url))),
+      async moderator() {
+        const user = await signUp(url, { displayName: 'Moderator' });
+        await server.services.db
+          .updateTable('users')
+          .set({ role: 'moderator' })
+          .where('id', '=', user.id)
+          .execute();
+        return withModeration(user);
+      },
+      wait(milliseconds: number) {
+        now += milliseconds;
+      },
+    };
+  }
+  return open();
 }
 
 /** A gift that one user has reserved from another, and a third who has no part in it. */

@@ -14,9 +14,13 @@ export const accountLimits = {
   displayName: { min: 2, max: 40 },
 } as const;
 
+// Any script, but none of the signs that mail programs read as a comment, a list or a second address.
+const ATOM = String.raw`[^\s\u0000-\u001f\u007f@"(),.:;<>[\]\\]+`;
+const DOTTED = String.raw`${ATOM}(\.${ATOM})*`;
+
 export const emailAddress = line(accountLimits.email)
   .toLowerCase()
-  .regex(z.regexes.unicodeEmail, 'invalid_email');
+  .regex(new RegExp(`^${DOTTED}@${DOTTED}$`), 'invalid_email');
 
 // Keyboards differ in how they compose an accent, so it is normalised. Spaces count.
 const password = z.string().normalize('NFC');

@@ -1,16 +1,19 @@
 import type { ProfileChange, SignInInput, SignUpInput } from '@free-goods/domain/accounts';
 import { Refusal } from '@free-goods/domain/api';
-import { type Db, lockUser, type Tables } from '../../infra/database';
+import { type Db, lockName, lockUser, type Tables } from '../../infra/database';
 import { digest, newId } from '../../infra/ids';
 import { forgive, spend } from '../../infra/rate-limits';
 import { type Services, type Write, write } from '../../infra/services';
-import { limits } from './limits';
+import { guesserOf, limits } from './limits';
 import { requestLink } from './mails';
 import { hashNewPassword, passwordMatches } from './passwords';
 import { startSignIn, type Tokens } from './sign-ins';
 
-/** A suspension bars its address even after the account was deleted. */
-export async function ensureNotBarred(db: Db, email: string): Promise<void> {
+/** Holds an address that nobody has. A suspension bars its address even after the account was deleted. */
+export async function claimAddress(db: Db, email: string): Promise<void> {
+  await lockName(db, `address ${email}`);
+  if (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
+    throw new Refusal('EMAIL_IN_USE');
   const bar = await db
     .selectFrom('decisions')
     .select('id')
@@ -24,10 +27,12 @@ export async function signUp(services: Services, input: SignUpInput, network: st
   await write(services, (current) => spend(current, limits.signUps, network));
   const passwordHash = await hashNewPassword(input.password);
   return write(services, async (current) => {
-    const created = await current.db
+    await claimAddress(current.db, input.email);
+    const id = newId();
+    await current.db
       .insertInto('users')
       .values({
-        id: newId(),
+        id,
         email: input.email,
         password_hash: passwordHash,
         display_name: input.displayName,
@@ -38,13 +43,9 @@ export async function signUp(services: Services, input: SignUpInput, network: st
         wants_mail: 1,
         created_at: current.now,
       })
-      .onConflict((conflict) => conflict.column('email').doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!created) throw new Refusal('EMAIL_IN_USE');
-    await ensureNotBarred(current.db, input.email);
-    await requestLink(current, created.id, 'confirm');
-    return startSignIn(current, created.id);
+      .execute();
+    await requestLink(current, id, 'confirm');
+    return startSignIn(current, id);
   });
 }
 
@@ -56,7 +57,7 @@ export async function withPassword<Result>(
   work: (write: Write, user: Tables['users']) => Promise<Result>,
   refusal = new Refusal('WRONG_CREDENTIALS'),
 ): Promise<Result> {
-  const guesser = `${network} ${email}`;
+  const guesser = guesserOf(network, email);
   // An attempt counts as wrong until proven right, or guesses sent all at once would pass the limit.
   await write(services, async (current) => {
     await spend(current, limits.signIns, network);
@@ -66,6 +67,7 @@ export async function withPassword<Result>(
     .selectFrom('users')
     .select(['id', 'password_hash'])
     .where('email', '=', email)
+    .where('deleted_at', 'is', null)
     .executeTakeFirst();
   const matches = await passwordMatches(known?.password_hash, password);
   if (!known || !matches) throw refusal;

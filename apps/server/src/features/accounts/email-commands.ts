@@ -1,9 +1,9 @@
 import type { SignInInput } from '@free-goods/domain/accounts';
-import { invalidField, Refusal } from '@free-goods/domain/api';
+import { invalidField } from '@free-goods/domain/api';
 import { newSecret } from '../../infra/ids';
 import { spend } from '../../infra/rate-limits';
 import { type Services, type Write, write } from '../../infra/services';
-import { ensureNotBarred, withPassword } from './commands';
+import { claimAddress, withPassword } from './commands';
 import { limits } from './limits';
 import { redeemLink, revokeLinks } from './links';
 import { requestLink } from './mails';
@@ -25,9 +25,7 @@ export async function changeEmail(
   const change = async (current: Write): Promise<void> => {
     const { db } = current;
     if (email === proof.email) return;
-    if (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
-      throw new Refusal('EMAIL_IN_USE');
-    await ensureNotBarred(db, email);
+    await claimAddress(db, email);
     await db.updateTable('users').set({ email, mail_key: null }).where('id', '=', userId).execute();
     await revokeLinks(db, userId, ['reset', 'confirm']);
     await resendConfirmation(current, userId);
@@ -37,11 +35,11 @@ export async function changeEmail(
 
 export function confirmEmail(services: Services, token: string): Promise<void> {
   return write(services, async (current) => {
-    const userId = await redeemLink(current, token, 'confirm');
+    const { id } = await redeemLink(current, token, 'confirm');
     await current.db
       .updateTable('users')
       .set({ mail_key: newSecret() })
-      .where('id', '=', userId)
+      .where('id', '=', id)
       .where('mail_key', 'is', null)
       .execute();
   });

@@ -10,4 +10,10 @@ export const limits = {
   resets: { name: 'resets', count: 100, windowMs: HOUR },
   /** For each e-mail address. The links already sent keep working, so this locks nobody out either. */
   linkMails: { name: 'link mails', count: 5, windowMs: HOUR },
+  /** For each account, since every attempt costs a hash. */
+  passwordChanges: { name: 'password changes', count: 20, windowMs: HOUR },
 } satisfies Record<string, RateLimit>;
+
+export function guesserOf(network: string, email: string): string {
+  return `${network} ${email}`;
+}

@@ -23,16 +23,25 @@ export async function makeLink(
 }
 
 /** Spends a link, and returns its user with their row locked. */
-export async function redeemLink({ db, now }: Write, token: string, purpose: Purpose): Promise<string> {
+export async function redeemLink(
+  { db, now }: Write,
+  token: string,
+  purpose: Purpose,
+): Promise<Tables['users']> {
   const link = await db
-    .deleteFrom('mail_links')
+    .selectFrom('mail_links')
+    .select(['hash', 'user_id'])
     .where('hash', '=', digest(token))
     .where('purpose', '=', purpose)
     .where('expires_at', '>', now)
-    .returning('user_id')
     .executeTakeFirst();
-  if (!link || !(await lockUser(db, link.user_id))) throw invalidField('token', 'invalid');
-  return link.user_id;
+  // The user's lock comes first, as in every write that revokes links.
+  const user = link && (await lockUser(db, link.user_id));
+  const spent =
+    user &&
+    (await db.deleteFrom('mail_links').where('hash', '=', link.hash).returning('hash').executeTakeFirst());
+  if (!spent) throw invalidField('token', 'invalid');
+  return user;
 }
 
 export async function revokeLinks(db: Db, userId: string, purposes: Purpose[]): Promise<void> {

@@ -2,10 +2,10 @@ import type { PasswordChange } from '@free-goods/domain/accounts';
 import { invalidField } from '@free-goods/domain/api';
 import type { Caller } from '../../infra/http/callers';
 
-import { spend } from '../../infra/rate-limits';
+import { forgive, spend } from '../../infra/rate-limits';
 import { type Services, type Write, write } from '../../infra/services';
 import { withPassword } from './commands';
-import { limits } from './limits';
+import { guesserOf, limits } from './limits';
 import { redeemLink, revokeLinks } from './links';
 import { requestLink } from './mails';
 import { hashNewPassword } from './passwords';
@@ -40,9 +40,12 @@ export async function confirmReset(
 ): Promise<void> {
   await write(services, (current) => spend(current, limits.signIns, network));
   const hash = await hashNewPassword(password);
-  await write(services, async (current) =>
-    setPassword(current, await redeemLink(current, token, 'reset'), hash),
-  );
+  await write(services, async (current) => {
+    const user = await redeemLink(current, token, 'reset');
+    await setPassword(current, user.id, hash);
+    // Whoever resets a password has often just used up their guesses.
+    await forgive(current.db, limits.wrongPasswords, guesserOf(network, user.email));
+  });
 }
 
 export async function changePassword(
@@ -51,6 +54,7 @@ export async function changePassword(
   { currentPassword, password }: PasswordChange,
   network: string,
 ): Promise<void> {
+  await write(services, (current) => spend(current, limits.passwordChanges, userId));
   const { email } = await showOwnUser(services.db, userId);
   const wrong = invalidField('currentPassword', 'wrong_password');
   const prove = <Result>(given: string, work: (current: Write) => Promise<Result>): Promise<Result> =>

@@ -3,9 +3,10 @@ import { campaignStateAt, openPledgeStates } from '@free-goods/domain/campaigns'
 import { type Db, lockRow } from '../../infra/database';
 import type { Write } from '../../infra/services';
 import { addEvent, describeThreads } from '../chat';
+import { announce } from '../live';
 import { attachPhotos, sanctionPhotos } from '../photos';
-import { close, lockCampaign } from './commands';
-import { ERASED_TITLE } from './queries';
+import { close } from './commands';
+import { ERASED_TITLE, loadCampaign } from './queries';
 
 async function campaignsOf(db: Db, userId: string): Promise<string[]> {
   const own = await db
@@ -33,6 +34,7 @@ async function cancelOpenPledges(
     .returning('thread_id');
   for (const pledge of await (donorId ? open.where('donor_id', '=', donorId) : open).execute())
     await addEvent(write, pledge.thread_id, actorId, 'unpledged');
+  announce(write, { changed: 'campaign', id: campaignId });
 }
 
 /** Cancels the open pledges that a user has made: all, or those to one other user. */
@@ -57,7 +59,15 @@ export async function cancelPledgesBy(
 /** The rows stay, blank, because donors' pledges refer to them. */
 export async function eraseCampaign(write: Write, id: string): Promise<void> {
   const { db } = write;
-  const campaign = await lockCampaign(db, id);
+  await lockRow(db, 'campaigns', id);
+  const { title } = await db
+    .selectFrom('campaigns')
+    .select('title')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  // Its owner's deletion and its time running out can meet.
+  if (title === ERASED_TITLE) return;
+  const campaign = await loadCampaign(db, id);
   const state = campaignStateAt(write.now, campaign.state, campaign.end_at);
   if (campaign.state === 'active') await close(write, campaign, state === 'active' ? 'ended' : state);
   const nowhere = { lat: 0, lng: 0, x: 0, y: 0, z: 0, town: '', street: null, house_number: null };
@@ -78,13 +88,13 @@ export async function eraseCampaignsOf(write: Write, userId: string): Promise<vo
 
 /** Hides a campaign from all but its owner, or with -1 takes that back. */
 export async function sanctionCampaign(write: Write, id: string, change: 1 | -1): Promise<void> {
-  const { owner_id } = await write.db
+  const { owner_id, cover_photo } = await write.db
     .updateTable('campaigns')
     .set((eb) => ({ sanctions: eb('sanctions', '+', change), version: eb('version', '+', 1) }))
     .where('id', '=', id)
-    .returning('owner_id')
+    .returning(['owner_id', 'cover_photo'])
     .executeTakeFirstOrThrow();
-  await sanctionPhotos(write, id, change);
+  await sanctionPhotos(write, cover_photo ? [cover_photo] : [], change);
   await cancelOpenPledges(write, id, owner_id);
 }
 

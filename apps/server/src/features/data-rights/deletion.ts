@@ -1,10 +1,11 @@
-import { dropErasedPages, lockUser } from '../../infra/database';
-import { enqueue, type Job, job, runDue } from '../../infra/outbox';
+import { lockUser } from '../../infra/database';
+import { enqueue, runDue } from '../../infra/outbox';
 import { type Services, type Write, write } from '../../infra/services';
 import { endSignIns } from '../accounts';
 import { cancelPledgesBy, eraseCampaignsOf } from '../campaigns';
 import { endReservations, eraseGiftsOf } from '../gifts';
 import { erasePhotosOf, removeFiles } from '../photos';
+import { scrubDisk } from './scrubbing';
 
 const ownTables = [
   'mail_links',
@@ -15,11 +16,6 @@ const ownTables = [
   'gift_watches',
   'track_records',
 ] as const;
-
-export const scrubDisk: Job<object> = {
-  ...job('scrub the disk', ({ db }) => dropErasedPages(db)),
-  isVital: true,
-};
 
 async function erase(current: Write, userId: string): Promise<void> {
   const { db, now } = current;

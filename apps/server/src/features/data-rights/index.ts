@@ -1,3 +1,3 @@
-export { scrubDisk } from './deletion';
 export { enforceRetention, planRetention } from './retention';
 export { dataRightsRoutes } from './routes';
+export { scrubDisk } from './scrubbing';

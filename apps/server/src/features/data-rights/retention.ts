@@ -3,6 +3,7 @@ import { enqueue, job } from '../../infra/outbox';
 import { type Chore, write } from '../../infra/services';
 import { ERASED_TITLE, eraseCampaign } from '../campaigns';
 import { eraseGift } from '../gifts';
+import { nextMidnight } from './scrubbing';
 
 /** The privacy notice states these. */
 export const retentionDays = {
@@ -44,5 +45,5 @@ export const enforceRetention = job<object>('enforce retention', async (services
 /** It reads whole tables, so it runs once a day, at midnight UTC, on one server. */
 export const planRetention: Chore = (services) =>
   write(services, (current) =>
-    enqueue(current, enforceRetention, {}, { key: 'daily', runAt: Math.ceil(current.now / DAY) * DAY }),
+    enqueue(current, enforceRetention, {}, { key: 'daily', runAt: nextMidnight(current.now) }),
   );

@@ -1,10 +1,16 @@
 // What becomes of gifts when a user leaves, is suspended or blocks another, and when their time is up.
+import { lockRow } from '../../infra/database';
 import type { Write } from '../../infra/services';
 import { describeThreads } from '../chat';
 import { attachPhotos, sanctionPhotos } from '../photos';
 import { applyStep, subjectOf } from './commands';
-import { lockGift } from './locks';
-import { updateGift } from './storage';
+import { contentOf, type GiftRow, updateGift } from './storage';
+
+/** The giver may have left, or the gift's time run out, since its id was read. */
+async function lockIfThere({ db }: Write, id: string): Promise<GiftRow | undefined> {
+  await lockRow(db, 'gifts', id);
+  return db.selectFrom('gifts').selectAll().where('id', '=', id).executeTakeFirst();
+}
 
 async function idsWhere(
   { db }: Write,
@@ -18,9 +24,10 @@ async function idsWhere(
 
 /** A gift that was already collected is not listed again. */
 async function endReservation(write: Write, id: string, actorId: string, otherId = actorId): Promise<void> {
-  const gift = await lockGift(write.db, id);
+  const gift = await lockIfThere(write, id);
+  if (gift?.state !== 'reserved') return;
   const parties = [gift.owner_id, gift.reserved_by];
-  if (gift.state !== 'reserved' || !parties.includes(actorId) || !parties.includes(otherId)) return;
+  if (!parties.includes(actorId) || !parties.includes(otherId)) return;
   if (gift.collected_at === null) await applyStep(write, gift, 'cancel', actorId);
   else await applyStep(write, gift, 'give', gift.owner_id);
 }
@@ -33,7 +40,8 @@ export async function endReservations(write: Write, userId: string, otherId?: st
 }
 
 export async function eraseGift(write: Write, id: string): Promise<void> {
-  const gift = await lockGift(write.db, id);
+  const gift = await lockIfThere(write, id);
+  if (!gift) return;
   if (gift.state === 'available' || gift.state === 'reserved')
     await applyStep(write, gift, 'withdraw', gift.owner_id);
   await describeThreads(write, { refId: id, title: '', photo: null });
@@ -47,11 +55,11 @@ export async function eraseGiftsOf(write: Write, userId: string): Promise<void> 
 
 /** Hides a gift from all but its giver, or with -1 takes that back. */
 export async function sanctionGift(write: Write, id: string, change: 1 | -1): Promise<void> {
-  if (!(await write.db.selectFrom('gifts').select('id').where('id', '=', id).executeTakeFirst())) return;
-  const gift = await lockGift(write.db, id);
+  const gift = await lockIfThere(write, id);
+  if (!gift) return;
   const changed = await updateGift(write, gift, { sanctions: gift.sanctions + change });
   await endReservation(write, id, gift.owner_id);
-  await sanctionPhotos(write, id, change);
+  await sanctionPhotos(write, contentOf(gift).photos, change);
   await describeThreads(write, subjectOf(changed));
 }
 

@@ -47,11 +47,11 @@ export async function attachPhotos(
     .execute();
 }
 
-/** Stops an item's photos from being served and attached, or with -1 takes that back. */
-export async function sanctionPhotos({ db }: Write, usedBy: string, change: 1 | -1): Promise<void> {
+/** Stops photos from being served and attached, or with -1 takes that back. */
+export async function sanctionPhotos({ db }: Write, keys: string[], change: 1 | -1): Promise<void> {
   await db
     .updateTable('photos')
     .set((eb) => ({ sanctions: eb('sanctions', '+', change) }))
-    .where('key', 'in', db.selectFrom('photo_uses').select('photo_key').where('used_by', '=', usedBy))
+    .where(isAnyOf(db, 'key', keys))
     .execute();
 }

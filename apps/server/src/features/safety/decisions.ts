@@ -8,6 +8,7 @@ import { cancelPledgesBy, sanctionCampaign, sanctionCampaignsOf } from '../campa
 import { sanctionMessage } from '../chat';
 import { endReservations, sanctionGift, sanctionGiftsOf } from '../gifts';
 import { notify } from '../notifications';
+import { sanctionPhotos } from '../photos';
 import { actionsOn } from './queries';
 
 type DecisionRow = Tables['decisions'];
@@ -18,10 +19,11 @@ const sanctioners = { gift: sanctionGift, campaign: sanctionCampaign, message: s
 
 async function sanctionThing(
   current: Write,
-  { kind, ref_id }: Pick<DecisionRow, 'kind' | 'ref_id'>,
+  { kind, ref_id, photo_keys }: Pick<DecisionRow, 'kind' | 'ref_id' | 'photo_keys'>,
   change: 1 | -1,
 ): Promise<void> {
   if (kind !== 'user') await sanctioners[kind](current, ref_id, change);
+  await sanctionPhotos(current, JSON.parse(photo_keys), change);
 }
 
 async function sanctionUser(current: Write, userId: string, change: 1 | -1): Promise<void> {
@@ -55,6 +57,15 @@ export async function decide(
   if (report.decision_id || !actionsOn(report.kind, !author).includes(action))
     throw new Refusal('WRONG_STATE');
   const id = newId();
+  const answered = await db
+    .updateTable('reports')
+    .set({ decision_id: id })
+    .where('ref_id', '=', report.ref_id)
+    .where('decision_id', 'is', null)
+    .returning(['reporter_id', 'photo_keys'])
+    .execute();
+  const photoKeys = new Set(answered.flatMap((row): string[] => JSON.parse(row.photo_keys)));
+  const thing = { kind: report.kind, ref_id: report.ref_id, photo_keys: JSON.stringify([...photoKeys]) };
   await db
     .insertInto('decisions')
     .values({
@@ -62,8 +73,7 @@ export async function decide(
       report_id: reportId,
       moderator_id: moderatorId,
       action,
-      kind: report.kind,
-      ref_id: report.ref_id,
+      ...thing,
       user_id: report.author_id,
       reason,
       created_at: now,
@@ -71,14 +81,7 @@ export async function decide(
         author && { barred_email: digest(author.email), ends_at: now + days * DAY }),
     })
     .execute();
-  const answered = await db
-    .updateTable('reports')
-    .set({ decision_id: id })
-    .where('ref_id', '=', report.ref_id)
-    .where('decision_id', 'is', null)
-    .returning('reporter_id')
-    .execute();
-  if (action !== 'dismiss') await sanctionThing(current, report, 1);
+  if (action !== 'dismiss') await sanctionThing(current, thing, 1);
   if (action === 'suspend') await sanctionUser(current, report.author_id, 1);
   const concerned = [
     ...answered.map((row) => row.reporter_id),
@@ -106,6 +109,7 @@ export async function undo(current: Write, moderatorId: string, id: string, reas
     .executeTakeFirstOrThrow(() => new Refusal('NOT_FOUND'));
   if (decision.user_id === moderatorId) throw new Refusal('FORBIDDEN');
   if (decision.lifted_at !== null) throw new Refusal('WRONG_STATE');
+  await lockUser(db, decision.user_id);
   await db
     .updateTable('decisions')
     .set({ lifted_at: now, lifted_by: moderatorId, lift_reason: reason })

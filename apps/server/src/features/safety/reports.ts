@@ -1,7 +1,7 @@
 import { invalidField, Refusal } from '@free-goods/domain/api';
 import type { NoticeInput, ReportInput, ReportKind } from '@free-goods/domain/safety';
 import { DAY } from '../../infra/clock';
-import type { Db } from '../../infra/database';
+import { type Db, lockName } from '../../infra/database';
 import { newId } from '../../infra/ids';
 import { type RateLimit, spend } from '../../infra/rate-limits';
 import { type Services, write } from '../../infra/services';
@@ -61,6 +61,7 @@ const copiers: Record<ReportKind, (db: Db, id: string, reporterId: string) => Pr
       .select(['sender_id', 'text'])
       .where('id', '=', id)
       .where('kind', '=', 'text')
+      .where('sanctions', '=', 0)
       .where('user_id', '=', reporterId)
       .executeTakeFirst();
     return message && { authorId: message.sender_id, excerpt: message.text, photos: [] };
@@ -95,15 +96,17 @@ export async function fileReport(
     const { db, now } = current;
     await spend(current, limit, reporter.subject);
     // Sent again, as after a lost reply, it stays one report.
+    await lockName(db, `reports of ${refId}`);
     const same = await db
       .selectFrom('reports')
-      .select(['reporter_id', 'note'])
+      .select(['reporter_id', 'contact'])
       .where('ref_id', '=', refId)
       .where('decision_id', 'is', null)
       .where('reason', '=', reason)
       .where('note', '=', note)
       .execute();
-    if (same.some((earlier) => earlier.reporter_id === (reporter.userId ?? null))) return;
+    const sender = { reporter_id: reporter.userId ?? null, contact: reporter.contact || null };
+    if (same.some((row) => row.reporter_id === sender.reporter_id && row.contact === sender.contact)) return;
     await db
       .insertInto('reports')
       .values({
@@ -111,11 +114,11 @@ export async function fileReport(
         kind,
         ref_id: refId,
         author_id: copy.authorId,
-        reporter_id: reporter.userId,
-        contact: reporter.contact || null,
+        ...sender,
         reason,
         note,
         excerpt: copy.excerpt,
+        photo_keys: JSON.stringify(copy.photos),
         photos: JSON.stringify(photos),
         created_at: now,
       })

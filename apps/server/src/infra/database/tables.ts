@@ -190,6 +190,8 @@ export interface Tables {
     reason: ReportReason;
     note: string;
     excerpt: string;
+    /** A JSON list of the reported photos' keys. */
+    photo_keys: string;
     /** A JSON list of thumbnails, in Base64. */
     photos: string;
     /** Null while the report is open. */
@@ -206,6 +208,8 @@ export interface Tables {
     user_id: string;
     reason: string;
     created_at: number;
+    /** A JSON list of the reported photos, which the thing may since have let go. */
+    photo_keys: string;
     /** A hash of the suspended user's address, for as long as the suspension lasts. */
     barred_email: string | null;
     ends_at: number | null;

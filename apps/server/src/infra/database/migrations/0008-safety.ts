@@ -32,6 +32,7 @@ export async function addSafety(db: Kysely<unknown>): Promise<void> {
     .addColumn('excerpt', 'text', required)
     .addColumn('decision_id', key)
     .addColumn('created_at', 'bigint', required)
+    .addColumn('photo_keys', 'text', required)
     .addColumn('photos', 'text', required)
     .execute();
   await db.schema
@@ -45,6 +46,7 @@ export async function addSafety(db: Kysely<unknown>): Promise<void> {
     .addColumn('user_id', key, refersTo('users.id'))
     .addColumn('reason', 'text', required)
     .addColumn('created_at', 'bigint', required)
+    .addColumn('photo_keys', 'text', required)
     .addColumn('barred_email', key)
     .addColumn('ends_at', 'bigint')
     .addColumn('lifted_at', 'bigint')
@@ -59,7 +61,6 @@ export async function addSafety(db: Kysely<unknown>): Promise<void> {
     ['reports_by_reporter', 'reports', ['reporter_id']],
     ['decisions_by_time', 'decisions', ['created_at', 'id']],
     ['decisions_by_user', 'decisions', ['user_id']],
-
     ['decisions_by_email', 'decisions', ['barred_email']],
   ];
   for (const [name, table, columns] of indexes)
