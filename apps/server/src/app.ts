@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
-import { chores, jobs, routes } from './features';
+import { chores, jobs, preparations, routes } from './features';
 import { authenticate } from './features/accounts';
 import { type Clock, systemClock } from './infra/clock';
 import { openDatabase } from './infra/database';
@@ -47,6 +47,7 @@ export async function createServer(
     mailer: createMailer(settings, log),
     signals: await openSignals(settings.databaseUrl, log),
   };
+  for (const prepare of preparations) await prepare(services);
   const worker = createWorker(services, jobs);
   const app = await createApp(services, (token) => authenticate(services, token));
   for (const addRoute of routes) addRoute(app, services);

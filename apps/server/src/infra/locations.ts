@@ -5,6 +5,7 @@ import {
   type Point,
   publicPoint,
   toVector,
+  type Vector,
 } from '@free-goods/domain/geo';
 import { type RawBuilder, sql } from 'kysely';
 import type { LocationColumns } from './database/tables';
@@ -26,6 +27,9 @@ export function locationView(
 
 /** For a table that keeps its public points in the columns x, y and z. */
 export function squaredChordFrom(centre: Point): RawBuilder<number> {
-  const { x, y, z } = toVector(centre);
+  return squaredChordTo(toVector(centre));
+}
+
+export function squaredChordTo({ x, y, z }: Vector): RawBuilder<number> {
   return sql`((x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z}))`;
 }

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
-import type { Db } from './database';
+import { type Db, transact } from './database';
 import type { Mailer } from './mailer';
 import type { PhotoStore } from './photo-store';
 import type { Settings } from './settings';
@@ -27,27 +27,23 @@ export interface Write {
   signal(...signal: Signal): void;
 }
 
-const POSTGRES_DEADLOCK = '40P01';
-
-/** A write that spans many rows, such as a deletion, can meet another in a deadlock. The loser starts again. */
 export async function write<Result>(
-  services: Services,
+  { db, clock, settings, signals }: Services,
   work: (write: Write) => Promise<Result>,
-  retries = 3,
 ): Promise<Result> {
-  const { db, clock, settings, signals } = services;
-  const pending: Signal[] = [];
-  const signal = (...sent: Signal): void => void pending.push(sent);
-  try {
-    const result = await db
-      .transaction()
-      .execute((transaction) => work({ db: transaction, now: clock.now(), settings, signal }));
-    signals.send(pending);
-    return result;
-  } catch (error) {
-    if (retries === 0 || (error as { code?: string }).code !== POSTGRES_DEADLOCK) throw error;
-    return write(services, work, retries - 1);
-  }
+  let pending: Signal[] = [];
+  const result = await transact(db, (transaction) => {
+    // After a deadlock the work starts again.
+    pending = [];
+    return work({
+      db: transaction,
+      now: clock.now(),
+      settings,
+      signal: (...sent) => void pending.push(sent),
+    });
+  });
+  signals.send(pending);
+  return result;
 }
 
 /** Repeats a write, which says how many rows it took, until a batch is not full. Requests get in between. */

@@ -1,7 +1,7 @@
 import { Refusal } from '@free-goods/domain/api';
 import { sql } from 'kysely';
 import { DAY, HOUR, SECOND } from '../../infra/clock';
-import { type Db, lockRow, type Tables } from '../../infra/database';
+import { type Db, lockRow, preparedOne, type Tables } from '../../infra/database';
 import type { Caller } from '../../infra/http/callers';
 import { digest, newId, newSecret } from '../../infra/ids';
 import type { Chore, Services, Write } from '../../infra/services';
@@ -20,12 +20,12 @@ export interface Tokens {
 
 type SignIn = Pick<Caller, 'userId' | 'signInId'>;
 
-function knownTokens(db: Db, kind: Tables['tokens']['kind'], token: string) {
+function knownTokens(db: Db, kind: Tables['tokens']['kind'], hash: string) {
   return db
     .selectFrom('tokens')
     .innerJoin('sign_ins', 'sign_ins.id', 'tokens.sign_in_id')
     .select(['user_id as userId', 'sign_in_id as signInId', 'tokens.expires_at as expiresAt'])
-    .where('hash', '=', digest(token))
+    .where('hash', '=', hash)
     .where('kind', '=', kind);
 }
 
@@ -60,7 +60,7 @@ export async function startSignIn(write: Write, userId: string): Promise<Tokens>
 /** Using a refresh token retires the ones before it, not itself: its reply may yet be lost. */
 export async function renewSignIn(write: Write, refreshToken: string): Promise<Tokens> {
   const { db, now } = write;
-  const known = knownTokens(db, 'refresh', refreshToken).select('generation');
+  const known = knownTokens(db, 'refresh', digest(refreshToken)).select('generation');
   await lockRow(db, 'sign_ins', (await known.executeTakeFirstOrThrow(unknownToken)).signInId);
   // Read again under the lock, since a sign-out may have come first.
   const used = await known.executeTakeFirstOrThrow(unknownToken);
@@ -92,16 +92,22 @@ export async function endSignIns(
   for (const { id } of ended) signal(`sign-in ${id}`);
 }
 
+const anyBlock = sql<
+  number | null
+>`(select 1 from blocks where blocks.user_id = users.id or other_id = users.id limit 1)`;
+
+const selectHolder = preparedOne(
+  (db, { hash }: { hash: string }) =>
+    knownTokens(db, 'access', hash)
+      .innerJoin('users', 'users.id', 'sign_ins.user_id')
+      .select(['role', 'sanctions', anyBlock.as('block')]),
+  unknownToken,
+);
+
 export async function authenticate({ db, clock }: Services, token: string): Promise<Caller> {
-  const { userId, signInId, expiresAt, role, sanctions, block } = await knownTokens(db, 'access', token)
-    .innerJoin('users', 'users.id', 'sign_ins.user_id')
-    .select(['role', 'sanctions'])
-    .select(
-      sql<
-        number | null
-      >`(select 1 from blocks where blocks.user_id = users.id or other_id = users.id limit 1)`.as('block'),
-    )
-    .executeTakeFirstOrThrow(unknownToken);
+  const { userId, signInId, expiresAt, role, sanctions, block } = await selectHolder(db, {
+    hash: digest(token),
+  });
   if (expiresAt <= clock.now()) throw new Refusal('TOKEN_EXPIRED');
   return {
     userId,

@@ -73,7 +73,7 @@ export async function eraseCampaign(write: Write, id: string): Promise<void> {
   const nowhere = { lat: 0, lng: 0, x: 0, y: 0, z: 0, town: '', street: null, house_number: null };
   await db
     .updateTable('campaigns')
-    .set({ title: ERASED_TITLE, goal: '', cover_photo: null, ...nowhere })
+    .set({ title: ERASED_TITLE, goal: '', terms: '', cover_photo: null, ...nowhere })
     .where('id', '=', id)
     .execute();
   await db.updateTable('campaign_items').set({ name: '' }).where('campaign_id', '=', id).execute();

@@ -1,6 +1,6 @@
 import { Refusal } from '@free-goods/domain/api';
 import type { EventKind, Message, Thread } from '@free-goods/domain/chat';
-import { sql } from 'kysely';
+
 import { lockRow } from '../../infra/database';
 import { newId } from '../../infra/ids';
 import type { Write } from '../../infra/services';
@@ -8,6 +8,7 @@ import { announce } from '../live';
 import { markNotificationsRead, notify } from '../notifications';
 import { followHandover } from './handovers';
 import { loadMembership } from './queries';
+import { storeMessage } from './storage';
 import { isWritable } from './views';
 
 export type Subject = Pick<Thread, 'kind' | 'refId'> & Thread['subject'];
@@ -53,7 +54,7 @@ export async function describeThreads(
   await db.updateTable('threads').set({ title, photo }).where('ref_id', '=', refId).execute();
 }
 
-/** Raising the thread's counter locks it, so messages commit in the order of their numbers and a poll skips none. */
+/** Adds a line to a thread, and tells both members. */
 export async function append(
   write: Write,
   threadId: string,
@@ -61,37 +62,10 @@ export async function append(
   kind: Exclude<Message['kind'], 'removed'>,
   text: string,
 ): Promise<number> {
-  const { db, now } = write;
-  const { seq } = await db
-    .updateTable('threads')
-    .set((eb) => ({ last_seq: eb('last_seq', '+', 1) }))
-    .where('id', '=', threadId)
-    .returning('last_seq as seq')
-    .executeTakeFirstOrThrow();
-  await db
-    .insertInto('messages')
-    .values({
-      thread_id: threadId,
-      seq,
-      id: newId(),
-      kind,
-      sender_id: senderId,
-      text,
-      sent_at: now,
-      sanctions: 0,
-    })
-    .execute();
-  const members = await db
-    .updateTable('thread_members')
-    .set({
-      last_message_at: now,
-      unread_count: sql`unread_count + case user_id when ${senderId} then 0 else 1 end`,
-    })
-    .where('thread_id', '=', threadId)
-    .returning('user_id')
-    .execute();
+  const message = { thread_id: threadId, id: newId(), kind, sender_id: senderId, text, sent_at: write.now };
+  const { seq, memberIds } = await storeMessage(write.db, message);
   const isSaid = kind === 'text' || kind === 'phrase';
-  for (const { user_id: readerId } of members) {
+  for (const readerId of memberIds) {
     announce(write, { changed: isSaid ? 'messages' : 'handover', id: threadId }, readerId);
     if (readerId === senderId) continue;
     await followHandover(write, { threadId, senderId, readerId, kind });

@@ -3,6 +3,7 @@ import type { Message } from '@free-goods/domain/chat';
 import type { NotificationKind } from '@free-goods/domain/notifications';
 import { sql } from 'kysely';
 import { HOUR } from '../../infra/clock';
+import { prepared } from '../../infra/database';
 import { type Chore, type Write, writeInBatches } from '../../infra/services';
 import { announce } from '../live';
 import { notify, retractNotifications } from '../notifications';
@@ -34,6 +35,27 @@ interface Line {
   kind: Message['kind'];
 }
 
+/** A word from the taker restarts the wait, unless an agreed pickup is still to come. */
+const restartWait = prepared(
+  (
+    db,
+    {
+      threadId,
+      senderId,
+      now,
+      releaseAt,
+    }: Omit<Line, 'readerId' | 'kind'> & { now: number; releaseAt: number },
+  ) =>
+    db
+      .updateTable('handovers')
+      .set({ release_at: releaseAt, release_told_at: null })
+      .where('thread_id', '=', threadId)
+      .where('owner_id', '<>', senderId)
+      .where('release_at', 'is not', null)
+      .where(sql<boolean>`(agreed_at is null or pickup_at + ${PICKUP_GRACE} <= ${now})`)
+      .returning('thread_id'),
+);
+
 export async function followHandover(
   current: Write,
   { threadId, senderId, readerId, kind }: Line,
@@ -51,16 +73,8 @@ export async function followHandover(
   } else if (endings.includes(kind)) {
     await db.deleteFrom('handovers').where('thread_id', '=', threadId).execute();
   } else {
-    // A word from the taker restarts the wait, unless an agreed pickup is still to come.
-    const { numUpdatedRows } = await db
-      .updateTable('handovers')
-      .set({ release_at: now + QUIET_TIME, release_told_at: null })
-      .where('thread_id', '=', threadId)
-      .where('owner_id', '<>', senderId)
-      .where('release_at', 'is not', null)
-      .where(sql<boolean>`(agreed_at is null or pickup_at + ${PICKUP_GRACE} <= ${now})`)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) await retractNotifications(current, readerId, threadId, ['overdue']);
+    const [restarted] = await restartWait(db, { threadId, senderId, now, releaseAt: now + QUIET_TIME });
+    if (restarted) await retractNotifications(current, readerId, threadId, ['overdue']);
   }
 }
 

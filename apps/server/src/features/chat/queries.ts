@@ -1,7 +1,7 @@
 import { invalidField, MAX_INTEGER, type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
 import type { Message, MessagesQuery, Thread } from '@free-goods/domain/chat';
 import { sql } from 'kysely';
-import type { Db } from '../../infra/database';
+import { type Db, preparedOne } from '../../infra/database';
 import { mapPage, readCursor, toPage } from '../../infra/paging';
 import { blockBetween } from '../blocks';
 import { type Membership, messageView, type Reader, threadView } from './views';
@@ -51,8 +51,18 @@ function threadRows(db: Db, userId: string) {
 // Another person's thread is answered like one that does not exist.
 const notFound = (): Refusal => new Refusal('NOT_FOUND');
 
+interface Member {
+  userId: string;
+  threadId: string;
+}
+
+const selectMembership = preparedOne(
+  (db, { userId, threadId }: Member) => memberships(db, userId).where('mine.thread_id', '=', threadId),
+  notFound,
+);
+
 export function loadMembership(db: Db, userId: string, threadId: string): Promise<Membership> {
-  return memberships(db, userId).where('mine.thread_id', '=', threadId).executeTakeFirstOrThrow(notFound);
+  return selectMembership(db, { userId, threadId });
 }
 
 export async function showThread(db: Db, { userId, now }: Reader, threadId: string): Promise<Thread> {
@@ -111,22 +121,29 @@ export async function listMessages(
   return mapPage(page, (row) => messageView(row, reading));
 }
 
+const selectMessage = preparedOne(
+  (db, { userId, threadId, seq }: Member & { seq: number }) =>
+    memberships(db, userId)
+      .innerJoin('messages', 'messages.thread_id', 'threads.id')
+      .selectAll('messages')
+      .where('mine.thread_id', '=', threadId)
+      .where('seq', '=', seq),
+  notFound,
+);
+
 export async function showMessage(db: Db, userId: string, threadId: string, seq: number): Promise<Message> {
-  const row = await memberships(db, userId)
-    .innerJoin('messages', 'messages.thread_id', 'threads.id')
-    .selectAll('messages')
-    .where('mine.thread_id', '=', threadId)
-    .where('seq', '=', seq)
-    .executeTakeFirstOrThrow(notFound);
+  const row = await selectMessage(db, { userId, threadId, seq });
   return messageView(row, row);
 }
 
-export async function countUnread(db: Db, userId: string): Promise<number> {
-  const { total } = await db
+const sumUnread = preparedOne((db, { userId }: { userId: string }) =>
+  db
     .selectFrom('thread_members')
     .select((eb) => eb.fn.sum<number | null>('unread_count').as('total'))
     .where('user_id', '=', userId)
-    .where('unread_count', '>', 0)
-    .executeTakeFirstOrThrow();
-  return total ?? 0;
+    .where('unread_count', '>', 0),
+);
+
+export async function countUnread(db: Db, userId: string): Promise<number> {
+  return (await sumUnread(db, { userId })).total ?? 0;
 }

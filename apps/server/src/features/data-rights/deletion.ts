@@ -14,6 +14,7 @@ const ownTables = [
   'blocks',
   'notifications',
   'gift_watches',
+  'alerts',
   'track_records',
 ] as const;
 

@@ -5,6 +5,7 @@ import { toIso } from '../../infra/clock';
 import type { Db } from '../../infra/database';
 import type { Services } from '../../infra/services';
 import { showOwnUser } from '../accounts';
+import { listAlerts } from '../alerts';
 import { listOwnCampaigns, listPledges } from '../campaigns';
 import { listMessages, listThreads } from '../chat';
 import { listOwn } from '../gifts';
@@ -46,6 +47,7 @@ async function dataOf(db: Db, viewer: { userId: string; now: number }): Promise<
     campaigns: await everyPage((page) => listOwnCampaigns(db, viewer, page)),
     pledges: await everyPage((page) => listPledges(db, viewer, page)),
     threads,
+    alerts: await listAlerts(db, userId),
     notifications: await everyPage((page) => listNotifications(db, userId, page)),
     pushAddresses: (
       await db.selectFrom('push_targets').select('address').where('user_id', '=', userId).execute()

@@ -1,13 +1,19 @@
 import type { PageQuery } from '@free-goods/domain/api';
-import { metresOfSquaredChord, type Point, squaredChordOfMetres } from '@free-goods/domain/geo';
+import {
+  metresOfSquaredChord,
+  type Point,
+  squaredChordOfMetres,
+  toVector,
+  type Vector,
+} from '@free-goods/domain/geo';
 import type { Search } from '@free-goods/domain/text';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { type Db, isAnyOf, type Tables } from '../../infra/database';
-import { squaredChordFrom } from '../../infra/locations';
+import { type Db, isAnyOf, prepared, type Tables } from '../../infra/database';
+import { squaredChordTo } from '../../infra/locations';
 import { type Cursor, readCursor } from '../../infra/paging';
 import { blockBetween, type Onlooker } from '../blocks';
 import { anchorOf, holdsAll, isLikeAny, keyOf } from '../search';
-import { boxAround, EVERY_GIFT } from './cells';
+import { type Box, boxAround, EVERY_GIFT } from './cells';
 
 const FIRST_RING_M = 500;
 
@@ -32,23 +38,38 @@ function matching(db: Db, search: Search): Cells {
     : candidates.where(sql<boolean>`(select ${holdsAll(others)} from gifts where id = gift_id)`);
 }
 
-/** The index rows of the gifts that fit a search within a circle. A gift can have several. */
-export function cellsWithin(
-  db: Db,
-  { userId, hasBlocks = true }: Onlooker,
-  search: Search,
-  centre: Point,
-  metres: number,
-): Cells {
-  const box = boxAround(centre, metres);
+/** A circle in the index's terms, and who is looking. */
+export type Ring = Box & Vector & { reach: number; userId: string };
+
+export interface Filter {
+  search: Search;
+  hasBlocks: boolean;
+}
+
+export function ringAround(centre: Point, metres: number, userId: string): Ring {
+  return { ...boxAround(centre, metres), ...toVector(centre), reach: squaredChordOfMetres(metres), userId };
+}
+
+/** The index rows of the gifts that pass a filter within a circle. A gift can have several. */
+export function cellsWithin(db: Db, ring: Ring, { search, hasBlocks }: Filter): Cells {
   const owner = sql<string>`(select owner_id from gifts where id = gift_id)`;
   return matching(db, search)
-    .$if(hasBlocks, (cells) => cells.where((eb) => eb.not(blockBetween(userId, owner))))
-    .where(isAnyOf(db, 'band', box.bands))
-    .where('east', '>=', box.west)
-    .where('east', '<=', box.east)
-    .where(squaredChordFrom(centre), '<=', squaredChordOfMetres(metres));
+    .where(isAnyOf(db, 'band', ring.bands))
+    .where('east', '>=', ring.west)
+    .where('east', '<=', ring.east)
+    .where(squaredChordTo(ring), '<=', ring.reach)
+    .$if(hasBlocks, (cells) => cells.where((eb) => eb.not(blockBetween(ring.userId, owner))));
 }
+
+const nearestIn = prepared((db, ring: Ring & Cursor & { wanted: number }, filter: Filter) =>
+  cellsWithin(db, ring, filter)
+    .select([squaredChordTo(ring).as('rank'), 'gift_id as id'])
+    .$if(filter.search.length > 0, (cells) => cells.distinct())
+    .where(sql<boolean>`(${squaredChordTo(ring)}, gift_id) > (${ring.rank}, ${ring.id})`)
+    .orderBy('rank')
+    .orderBy('id')
+    .limit(ring.wanted),
+);
 
 /** Aims a little past the ring that would fill the page at the density found so far. */
 function growthFor(wanted: number, found: number): number {
@@ -65,18 +86,19 @@ export async function findNearest(
   search: Search,
   query: Circle & PageQuery,
 ): Promise<Cursor[]> {
-  const after = readCursor(query.cursor);
-  const rank = squaredChordFrom(query);
-  const start = after ? metresOfSquaredChord(after.rank) : 0;
+  const { rank, id } = readCursor(query.cursor) ?? { rank: 0, id: '' };
+  const filter = { search, hasBlocks: viewer.hasBlocks ?? true };
+  const start = metresOfSquaredChord(rank);
   const radius = query.radiusKm * 1000;
   const wanted = query.limit + 1;
 
   for (let width = FIRST_RING_M; ; ) {
     const reach = Math.min(radius, start + width);
-    let ring = cellsWithin(db, viewer, search, query, reach).select([rank.as('rank'), 'gift_id as id']);
-    if (search.length > 0) ring = ring.distinct();
-    if (after) ring = ring.where(sql<boolean>`(${rank}, gift_id) > (${after.rank}, ${after.id})`);
-    const found = await ring.orderBy('rank').orderBy('id').limit(wanted).execute();
+    const found = await nearestIn(
+      db,
+      { ...ringAround(query, reach, viewer.userId), rank, id, wanted },
+      filter,
+    );
     if (found.length === wanted || reach === radius) return found;
     width *= growthFor(wanted, found.length);
   }

@@ -3,7 +3,7 @@ import type { GiftArea, GiftPin } from '@free-goods/domain/gifts';
 import type { Db } from '../../infra/database';
 import type { Onlooker } from '../blocks';
 import { searchFor } from '../search';
-import { cellsWithin } from './nearby';
+import { cellsWithin, ringAround } from './nearby';
 
 const MAX_PINS = 1000;
 const FIRST_MERGE_DEGREES = 0.005;
@@ -12,7 +12,10 @@ const POINT_RADIUS_KM = 0.005;
 
 /** One pin for each public point. Where those are too many, neighbours merge, so every gift is still counted. */
 export async function findPins(db: Db, viewer: Onlooker, area: GiftArea): Promise<GiftPin[]> {
-  const rows = await cellsWithin(db, viewer, searchFor(area.q), area, area.radiusKm * 1000)
+  const rows = await cellsWithin(db, ringAround(area, area.radiusKm * 1000, viewer.userId), {
+    search: searchFor(area.q),
+    hasBlocks: viewer.hasBlocks ?? true,
+  })
     .select((eb) => ['x', 'y', 'z', eb.fn.count<number>('gift_id').distinct().as('count')])
     .groupBy(['x', 'y', 'z'])
     .execute();

@@ -3,7 +3,7 @@ import type { Point } from '@free-goods/domain/geo';
 import type { Gift, GiftArea, OwnListQuery } from '@free-goods/domain/gifts';
 import type { Search } from '@free-goods/domain/text';
 import { sql } from 'kysely';
-import { type Db, isAnyOf } from '../../infra/database';
+import { type Db, isAnyOf, prepared, preparedOne } from '../../infra/database';
 import { type Cursor, mapPage, readCursor, toPage } from '../../infra/paging';
 import { blockBetween, ensureVisible, type Onlooker } from '../blocks';
 import { searchFor } from '../search';
@@ -20,10 +20,16 @@ function namedGifts(db: Db) {
     .select(['owner.display_name as owner_name', 'taker.display_name as taker_name']);
 }
 
+const selectGift = preparedOne(
+  (db, { id }: { id: string }) => namedGifts(db).where('gifts.id', '=', id),
+  () => new Refusal('NOT_FOUND'),
+);
+const selectGifts = prepared((db, { ids }: { ids: string[] }) =>
+  namedGifts(db).where(isAnyOf(db, 'gifts.id', ids)),
+);
+
 export function loadGift(db: Db, id: string): Promise<NamedGiftRow> {
-  return namedGifts(db)
-    .where('gifts.id', '=', id)
-    .executeTakeFirstOrThrow(() => new Refusal('NOT_FOUND'));
+  return selectGift(db, { id });
 }
 
 export async function showGift(db: Db, viewer: Onlooker, id: string, position?: Point): Promise<Gift> {
@@ -54,9 +60,7 @@ export async function listFitting(
   const nearest = [...found.values()].sort((a, b) => a.rank - b.rank || (a.id < b.id ? -1 : 1));
   const { items, nextCursor } = toPage(nearest, query.limit, (place) => place);
   const ids = items.map(({ id }) => id);
-  const rows = await namedGifts(db)
-    .where(isAnyOf(db, 'gifts.id', ids))
-    .execute();
+  const rows = await selectGifts(db, { ids });
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const gifts = ids.flatMap((id) => {
     const row = rowsById.get(id);

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@free-goods/domain/api';
 import type { Notification, NotificationKind } from '@free-goods/domain/notifications';
 import { sql } from 'kysely';
 import { toIso } from '../../infra/clock';
-import { type Db, isAnyOf } from '../../infra/database';
+import { type Db, isAnyOf, prepared, preparedOne } from '../../infra/database';
 import { mapPage, readCursor, toPage } from '../../infra/paging';
 import type { Write } from '../../infra/services';
 import { blockBetween } from '../blocks';
@@ -67,13 +67,25 @@ export async function listNotifications(
 
 const unreadStages = ['new', 'mailed'] as const;
 
-export async function countUnreadNotifications(db: Db, userId: string): Promise<number> {
-  const { count } = await visibleTo(db, userId)
+const countUnread = preparedOne((db, { userId }: { userId: string }) =>
+  visibleTo(db, userId)
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('stage', 'in', unreadStages)
-    .executeTakeFirstOrThrow();
-  return count;
+    .where('stage', 'in', unreadStages),
+);
+
+export async function countUnreadNotifications(db: Db, userId: string): Promise<number> {
+  return (await countUnread(db, { userId })).count;
 }
+
+const deleteNotifications = prepared(
+  (db, { userId, refId, kinds }: { userId: string; refId: string; kinds: string[] }) =>
+    db
+      .deleteFrom('notifications')
+      .where('user_id', '=', userId)
+      .where('ref_id', '=', refId)
+      .where(isAnyOf(db, 'kind', kinds))
+      .returning('id'),
+);
 
 export async function markNotificationsRead(
   write: Write,
@@ -99,11 +111,6 @@ export async function retractNotifications(
   refId: string,
   kinds: NotificationKind[],
 ): Promise<void> {
-  const { numDeletedRows } = await write.db
-    .deleteFrom('notifications')
-    .where('user_id', '=', userId)
-    .where('ref_id', '=', refId)
-    .where(isAnyOf(write.db, 'kind', kinds))
-    .executeTakeFirstOrThrow();
-  if (numDeletedRows > 0) announce(write, { changed: 'unread' }, userId);
+  const deleted = await deleteNotifications(write.db, { userId, refId, kinds });
+  if (deleted.length > 0) announce(write, { changed: 'unread' }, userId);
 }

@@ -8,7 +8,9 @@ import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 
 export { dropErasedPages, isAnyOf, lockName, lockRow, lockUser } from './portable';
+export { prepared, preparedOne } from './prepared';
 export type { Db, LocationColumns, Tables } from './tables';
+export { transact } from './transactions';
 
 /** Opens the database and brings it up to date. One from a newer release is refused. */
 export async function openDatabase({ databaseUrl, dataDir }: Settings, log: Logger): Promise<Db> {

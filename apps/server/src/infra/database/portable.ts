@@ -8,9 +8,10 @@ import {
   type SqlBool,
   sql,
 } from 'kysely';
+import { prepared } from './prepared';
 import type { Db, Tables } from './tables';
 
-function isPostgres<Schema>(db: Kysely<Schema>): boolean {
+export function isPostgres<Schema>(db: Kysely<Schema>): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
 }
 
@@ -26,10 +27,18 @@ export async function lockRow(
   if (isPostgres(db)) await db.selectFrom(table).select('id').where('id', '=', id).forNoKeyUpdate().execute();
 }
 
+const selectUser = prepared((db, { id }: { id: string }) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deleted_at', 'is', null)
+    .$if(isPostgres(db), (user) => user.forNoKeyUpdate()),
+);
+
 /** Holds a user's row and reads it, unless the account is deleted. */
-export function lockUser(db: Db, id: string): Promise<Tables['users'] | undefined> {
-  const user = db.selectFrom('users').selectAll().where('id', '=', id).where('deleted_at', 'is', null);
-  return (isPostgres(db) ? user.forNoKeyUpdate() : user).executeTakeFirst();
+export async function lockUser(db: Db, id: string): Promise<Tables['users'] | undefined> {
+  return (await selectUser(db, { id }))[0];
 }
 
 /** Holds something that has no row. */
@@ -41,7 +50,7 @@ export async function lockName(db: Db, name: string): Promise<void> {
 export function isAnyOf(db: Db, column: string, values: string[] | number[]): Expression<SqlBool> {
   return isPostgres(db)
     ? sql`${sql.ref(column)} = any(${values})`
-    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+    : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
 }
 
 /** A text column that sorts by bytes, whatever the database's locale. */

@@ -11,7 +11,7 @@ import {
   SqliteDialect,
   SqliteDriver,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { statementCache } from './sqlite-statements';
 
 /** A plain BEGIN takes the write lock late, and then fails outright beside a second process. */
 class ImmediateDriver extends SqliteDriver {
@@ -39,11 +39,7 @@ function openFile(path: string): SqliteDatabase {
   ]) {
     file.pragma(pragma);
   }
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (sql) => file.prepare(sql),
-  });
-  return { prepare: (sql) => statements.memo(sql), close: () => void file.close() };
+  return { prepare: statementCache(file), close: () => void file.close() };
 }
 
 export function sqliteDialect(path: string): Dialect {
