@@ -11,7 +11,7 @@ export function blockBetween(one: UserId, other: UserId): RawBuilder<boolean> {
     or (blocks.user_id = ${other} and blocks.other_id = ${one}))`;
 }
 
-export async function areBlocked(db: Db, one: string, other: string): Promise<boolean> {
+async function areBlocked(db: Db, one: string, other: string): Promise<boolean> {
   const { blocked } = await db.selectNoFrom(blockBetween(one, other).as('blocked')).executeTakeFirstOrThrow();
   return Boolean(blocked);
 }
