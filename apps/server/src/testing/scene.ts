@@ -48,6 +48,7 @@ export async function setScene(server, earlier = []) {
     threads: threadId,
     photos: photos[0],
     blocks: giver.id,
+    alerts: (await giver.post('/alerts', { ...LUGANO, q: 'chair' })).body.id,
     reports: (await moderator.reportOf(gift.id)).id,
     decisions: (await moderator.decisionOn(campaign.id)).id,
   };

@@ -216,8 +216,14 @@ export const expireCampaigns: Chore = async (services) => {
     .execute();
   for (const { id } of due) {
     await inTransaction(services, async (write) => {
-      const campaign = await lockCampaign(write.db, id);
-      if (campaign.state === 'active') await close(write, campaign, 'expired');
+      await lockRow(write.db, 'campaigns', id);
+      // Another server, or its owner's deletion, may have closed it meanwhile.
+      const { state } = await write.db
+        .selectFrom('campaigns')
+        .select('state')
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      if (state === 'active') await close(write, await loadCampaign(write.db, id), 'expired');
     });
   }
 };

@@ -131,6 +131,19 @@ function afterOther(clause: Clause, phrase: Phrase): Clause {
   }
 }
 
+/** "Guitar strings. I sold the guitar": what an earlier clause only mentioned, a later one does not offer. */
+function keepMentions(phrases: Phrase[]): void {
+  const firstRoles = new Map<string | undefined, Role>();
+  let earlier = new Map(firstRoles);
+  for (const phrase of phrases) {
+    if (phrase.opensClause) earlier = new Map(firstRoles);
+    const [sense] = kindOf(phrase) === 'good' ? phrase.senses : [];
+    if (!sense) continue;
+    if (phrase.role === 'thing' && earlier.get(sense.gives.thing[0]) === 'for') phrase.role = 'for';
+    for (const token of sense.gives.thing) if (!firstRoles.has(token)) firstRoles.set(token, phrase.role);
+  }
+}
+
 export function assignRoles(phrases: Phrase[], isItalian: boolean): void {
   let clause: Clause = {};
   for (const [index, phrase] of phrases.entries()) {
@@ -151,9 +164,10 @@ export function assignRoles(phrases: Phrase[], isItalian: boolean): void {
       const before = isItalian || phrase.opensClause ? undefined : phrases[index - 1];
       if ([before?.senses ?? [], ...phrase.modifiers].some((senses) => gives(senses, PET)))
         takeForPets(phrase);
-    } else if (!(isItalian && isQualifier)) {
-      // Italian adjectives follow their noun, and so don't part it from the next.
+    } else if (!(isQualifier && (isItalian || (kindOf(next) === 'good' && !next?.opensClause)))) {
+      // An adjective after its Italian noun, or inside a name such as "TV wall bracket", parts nothing.
       clause = afterOther(clause, phrase);
     }
   }
+  keepMentions(phrases);
 }

@@ -60,7 +60,7 @@ export function command<E extends Endpoint & { access: Exclude<Endpoint['access'
 ): Route {
   return route(endpoint, async (services, call) => {
     // A body that the route does not take has not been validated, and may be nested too deep to write out.
-const content = JSON.stringify(endpoint.body ? call.request.body : {});
+    const content = JSON.stringify(endpoint.body ? call.request.body : {});
     const resultId = await writeOnce(services, call.request, content, async (write) => {
       if (limit) await spend(write, limit, (call as unknown as Caller).userId);
       return run(write, call);
