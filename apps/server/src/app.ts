@@ -1,10 +1,12 @@
-import { mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
-import { chores, jobs, routes } from './features';
+import { sparingBackups } from './backup/hold';
+import { chores, jobs, preparations, routes } from './features';
 import { authenticate } from './features/accounts';
-import { type Clock, systemClock } from './infra/clock';
+import { type Clock, SECOND, systemClock } from './infra/clock';
 import { openDatabase } from './infra/database';
+import { endsWithin } from './infra/deadline';
+import { gracefulClose } from './infra/http/closing';
 import { createApp } from './infra/http/create-app';
 import { createLog } from './infra/log';
 import { createMailer } from './infra/mailer';
@@ -14,12 +16,16 @@ import type { Services } from './infra/services';
 import type { Settings } from './infra/settings';
 import { openSignals } from './infra/signals';
 
+// Docker kills a container ten seconds after it asks it to stop.
+const STOP_GRACE = 8 * SECOND;
+
 export interface Server {
   app: FastifyInstance;
   services: Services;
   worker: Worker;
   runChores(): Promise<void>;
-  close(): Promise<void>;
+  /** Gives requests and jobs under way this long to finish. A job that is cut off runs again later. */
+  close(graceMs?: number): Promise<void>;
 }
 
 interface Surroundings {
@@ -31,24 +37,25 @@ export async function createServer(
   settings: Settings,
   { clock = systemClock, logStream }: Surroundings = {},
 ): Promise<Server> {
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const { sentryDsn } = settings;
   const log = createLog(
     logStream,
     sentryDsn ? (await import('./infra/error-reports')).reportToSentry(sentryDsn) : undefined,
   );
-  const db = await openDatabase(settings, log);
+  const db = await openDatabase(settings, log, { create: true });
   const services: Services = {
     settings,
     clock,
     log,
     db,
-    photoStore: openPhotoStore(settings),
+    photoStore: sparingBackups(openPhotoStore(settings), db, clock),
     mailer: createMailer(settings, log),
     signals: await openSignals(settings.databaseUrl, log),
   };
+  for (const prepare of preparations) await prepare(services);
   const worker = createWorker(services, jobs);
   const app = await createApp(services, (token) => authenticate(services, token));
+  const closeApp = gracefulClose(app);
   for (const addRoute of routes) addRoute(app, services);
 
   return {
@@ -59,11 +66,9 @@ export async function createServer(
       for (const chore of chores)
         await chore(services).catch((err: unknown) => log.error({ err, chore: chore.name }, 'chore failed'));
     },
-    async close() {
-      await app.close();
-      await worker.stop();
-      await services.signals.close();
-      await db.destroy();
+    async close(graceMs = STOP_GRACE) {
+      await Promise.all([closeApp(graceMs), endsWithin(graceMs, worker.stop())]);
+      await endsWithin(SECOND, Promise.all([services.signals.close(), db.destroy()]));
     },
   };
 }

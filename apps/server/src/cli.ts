@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { Command } from 'commander';
+import { addBackupCommands } from './backup/commands';
 import { readSettings } from './infra/settings';
 import { serve } from './serve';
 import { addUserCommands } from './user-commands';
@@ -13,9 +14,10 @@ const program = new Command('free-goods').description(
 
 program
   .command('serve')
-  .description('serve the API and the web app on one port')
+  .description('serve the API and the web app on one port; creates the database, or brings it up to date')
   .action(() => serve(readSettings(process.env)));
 
+addBackupCommands(program);
 addUserCommands(program);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -27,15 +27,26 @@ export function greeting({ publicUrl }: Settings, bound: AddressInfo): string {
 /** Serves until the process is told to stop, then finishes the requests under way. */
 export async function serve(settings: Settings): Promise<void> {
   const server = await createServer(settings);
-  await server.app.listen({ host: settings.host, port: settings.port }).catch(async (error: Error) => {
+  const refuse = (names: string) => async (error: Error) => {
     await server.close();
-    throw new Error(`HOST, PORT: can't listen there: ${error.message}`);
-  });
+    throw new Error(`${names}: can't listen there: ${error.message}`);
+  };
+  if (settings.metrics) {
+    const { serveMetrics } = await import('./infra/metrics');
+    await serveMetrics(server.app, server.services, settings.metrics).catch(refuse('METRICS_HOST, METRICS_PORT'));
+  }
+  await server.app.ready();
+  await server.app.listen({ host: settings.host, port: settings.port }).catch(refuse('HOST, PORT'));
+  // Heard more than once, since a terminal and npm both pass a Ctrl-C on.
+  const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   server.worker.start();
   const chores = new Cron('*/10 * * * *', { protect: true }, server.runChores);
   console.log(greeting(settings, server.app.server.address() as AddressInfo));
 
-  await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  await stopAsked;
+  server.services.log.info('stopping');
   chores.stop();
   await server.close();
+  // A job that hangs on another service would keep the process alive.
+  process.exit();
 }

@@ -1,4 +1,4 @@
-import { type DestinationStream, type Logger, levels, pino } from 'pino';
+import { type DestinationStream, destination, type Logger, levels, pino } from 'pino';
 
 interface ErrorOutline {
   type: string;
@@ -23,12 +23,21 @@ function outline(error: Error & { code?: string }): ErrorOutline {
   return { type: error.name, code: error.code, frames };
 }
 
+/** Written in batches, off the main thread. If nobody reads or the disk is full, lines are dropped. */
+function standardOutput(): DestinationStream {
+  const output = destination({ sync: false, minLength: 8192, maxLength: 16 * 2 ** 20, periodicFlush: 100 });
+  return output.on('error', () => undefined);
+}
+
+const omit = (): undefined => undefined;
+
 /** `onError` hears of every line at the level of an error or above. */
-export function createLog(stream?: DestinationStream, onError?: ErrorListener): Logger {
+export function createLog(stream: DestinationStream = standardOutput(), onError?: ErrorListener): Logger {
   return pino(
     {
       base: null,
-      serializers: { err: outline },
+      // Plugins log URLs and network addresses under the other names.
+      serializers: { err: outline, path: omit, url: omit, req: omit, res: omit },
       hooks: {
         logMethod(line, write, level) {
           if (onError && level >= (levels.values.error ?? 0)) {

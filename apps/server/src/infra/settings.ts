@@ -49,6 +49,7 @@ const environment = z
       .regex(/^[^\r\n]+@[^\r\n]+$/, 'must hold an e-mail address')
       .optional(),
     MAP_STYLE_URL: webAddress.optional(),
+    MAP_ORIGINS: listOf(webAddress).default([]),
     MAP_DIR: folder.optional(),
     LEGAL_DIR: folder.optional(),
     OPERATOR_CONTACT: z.string().optional(),
@@ -84,6 +85,8 @@ export interface Settings {
   s3: { url: string; accessKeyId: string; secretAccessKey: string; region: string | undefined } | undefined;
   mail: { smtpUrl: string; from: string } | undefined;
   mapStyleUrl: string;
+  /** Where the style's tiles, fonts and sprites lie, if not at its own origin. */
+  mapOrigins: string[];
   mapDir: string | undefined;
   legalDir: string | undefined;
   operatorContact: string | undefined;
@@ -117,6 +120,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     mail: data.SMTP_URL && data.MAIL_FROM ? { smtpUrl: data.SMTP_URL, from: data.MAIL_FROM } : undefined,
     mapStyleUrl:
       data.MAP_STYLE_URL ?? (data.MAP_DIR ? `${publicUrl.origin}/map/style.json` : DEFAULT_MAP_STYLE),
+    mapOrigins: data.MAP_ORIGINS.map((address) => new URL(address).origin),
     mapDir: data.MAP_DIR,
     legalDir: data.LEGAL_DIR,
     operatorContact: data.OPERATOR_CONTACT,

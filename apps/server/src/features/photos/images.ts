@@ -1,5 +1,7 @@
+import { availableParallelism } from 'node:os';
 import { Refusal } from '@free-goods/domain/api';
 import { type PhotoSize, photoLimits } from '@free-goods/domain/photos';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 // Allow only the decoders that we need: SVG and the rest never see an upload.
@@ -8,6 +10,10 @@ sharp.unblock({
   operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`),
 });
 sharp.cache(false);
+sharp.concurrency(1);
+
+// Each takes a core and one of libuv's four threads, which file reads and password hashes need too.
+const rendering = pLimit(availableParallelism() > 2 ? 2 : 1);
 
 const THUMBNAIL_SIDE = 400;
 const QUALITIES = [80, 65, 50, 35, 20, 5];
@@ -37,16 +43,19 @@ async function decode(upload: Buffer): Promise<Sharp> {
   return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
 }
 
-export async function renderPhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
+async function render(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
   const pixels = await decode(upload).catch((error: unknown) => {
     throw error instanceof Refusal ? error : new Refusal('PHOTO_UNREADABLE');
   });
   const small = pixels
     .clone()
     .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true });
-  const [full, thumb] = await Promise.all([
-    jpegWithin(pixels, photoLimits.storedBytes),
-    jpegWithin(small, photoLimits.thumbnailBytes),
-  ]);
-  return { full, thumb };
+  return {
+    full: await jpegWithin(pixels, photoLimits.storedBytes),
+    thumb: await jpegWithin(small, photoLimits.thumbnailBytes),
+  };
+}
+
+export function renderPhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
+  return rendering(render, upload);
 }

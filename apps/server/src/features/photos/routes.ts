@@ -1,22 +1,10 @@
-import { invalidField, Refusal } from '@free-goods/domain/api';
-import { type PhotoSize, photoApi, photoKey, photoLimits } from '@free-goods/domain/photos';
-import type { FastifyRequest } from 'fastify';
+import { type PhotoSize, photoApi, photoKey } from '@free-goods/domain/photos';
 import { z } from 'zod';
 import { DAY, SECOND } from '../../infra/clock';
-import { writeOnce } from '../../infra/http/idempotency';
 import { type Route, route } from '../../infra/http/routes';
-import { digest } from '../../infra/ids';
-import { readPhoto, storePhoto } from './storage';
-
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  const limits = { fileSize: photoLimits.uploadBytes, files: 1, fields: 5, fieldSize: 1024 };
-  // A malformed form raises a plain error, which would pass for a fault of ours.
-  const part = await request.file({ limits }).catch(() => undefined);
-  const content = await part?.toBuffer().catch(() => undefined);
-  if (part?.file.truncated) throw new Refusal('TOO_LARGE');
-  if (!content || part?.fieldname !== 'file') throw invalidField('file', 'required');
-  return content;
-}
+import { readPhoto } from './storage';
+import { createUploadQueue } from './upload-queue';
+import { acceptUpload } from './uploads';
 
 const schema = {
   summary: 'Read a photo by its key, as a JPEG',
@@ -25,12 +13,12 @@ const schema = {
 };
 
 export const photoRoutes: Route[] = [
-  route(photoApi.upload, async (services, { userId, request }) => {
-    const upload = await receiveFile(request);
-    // Stored outside the transaction, which must be short. A repeat's copy stays unused, and ages out.
-    const key = await storePhoto(services, userId, upload);
-    return { key: await writeOnce(services, request, digest(upload), async () => key) };
-  }),
+  (app, services) => {
+    const inTurn = createUploadQueue();
+    route(photoApi.upload, (_, { userId, request }) =>
+      inTurn(userId, async () => ({ key: await acceptUpload(services, request, userId) })),
+    )(app, services);
+  },
 
   (app, services) =>
     app.get<{ Params: { '*': string }; Querystring: { size: PhotoSize } }>(

@@ -1,59 +1,63 @@
-import { closeSync, openSync } from 'node:fs';
+import { closeSync, existsSync, openSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   type DatabaseConnection,
   type Dialect,
-  type DialectAdapter,
   type Driver,
-  SqliteAdapter,
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
+  type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-/** A plain BEGIN takes the write lock late, and then fails outright beside a second process. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+export const IN_MEMORY = ':memory:';
+const PRAGMAS = ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'secure_delete = on'];
 
-/** SQLite can roll a schema change back. Saying so makes a crash during a migration harmless. */
-class TransactionalAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
+/** Waits out another process that holds the file for longer than SQLite itself waits, as a migration may. */
+export async function whenFree<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+  for (;;) {
+    try {
+      return await work();
+    } catch (error) {
+      if (!(error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
+      await sleep(Math.random() * 100);
+    }
   }
-}
-
-function openFile(path: string): SqliteDatabase {
-  // SQLite gives its side files the mode of this one.
-  closeSync(openSync(path, 'a', 0o600));
-  const file = new Sqlite(path);
-  for (const pragma of [
-    'journal_mode = wal',
-    'synchronous = full',
-    'foreign_keys = on',
-    'secure_delete = on',
-  ]) {
-    file.pragma(pragma);
-  }
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (sql) => file.prepare(sql),
-  });
-  return { prepare: (sql) => statements.memo(sql), close: () => void file.close() };
 }
 
 export function sqliteDialect(path: string): Dialect {
-  const config = { database: openFile(path) };
+  let file: Sqlite.Database;
+
+  async function database(): Promise<SqliteDatabase> {
+    // SQLite gives its side files the mode of this one.
+    if (path !== IN_MEMORY && !existsSync(path)) closeSync(openSync(path, 'a', 0o600));
+    file = new Sqlite(path);
+    for (const pragma of PRAGMAS) await whenFree(() => file.pragma(pragma));
+    const statements = new LRUCache<string, Sqlite.Statement>({
+      max: 500,
+      memoMethod: (sql) => file.prepare(sql),
+    });
+    return { prepare: (sql) => statements.memo(sql), close: () => void file.close() };
+  }
+
+  class FileDriver extends SqliteDriver {
+    /** A plain BEGIN takes the write lock late, and then fails outright beside a second process. */
+    override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+      const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+      await connection.executeQuery(CompiledQuery.raw(begin));
+    }
+    /** On a full disk SQLite has rolled back already, and a second try's error would hide the cause. */
+    override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+      if (file.inTransaction) await super.rollbackTransaction(connection);
+    }
+  }
+
   return new (class extends SqliteDialect {
     override createDriver(): Driver {
-      return new ImmediateDriver(config);
+      return new FileDriver({ database });
     }
-    override createAdapter(): DialectAdapter {
-      return new TransactionalAdapter();
-    }
-  })(config);
+  })({ database });
 }

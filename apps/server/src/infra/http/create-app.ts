@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -30,6 +31,9 @@ export async function createApp(
     loggerInstance: log as FastifyBaseLogger,
     // Fastify's request lines hold the address and the query string, and so a user's position.
     logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    // A request that arrives on an open connection during a stop is still answered.
+    return503OnClosing: false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 5 * MINUTE,
     trustProxy: settings.trustedProxies ?? false,
@@ -43,12 +47,21 @@ export async function createApp(
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(new Refusal('NOT_FOUND'), request, reply));
   acceptEmptyJson(app);
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('cache-control', 'no-store');
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store').header('x-request-id', request.id);
+    // Pages replace this policy with their own.
+    reply.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'");
+    done();
+  });
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const ms = Math.round(elapsedTime * 10) / 10;
+    log.info({ method, route: routeOptions.url, status: statusCode, ms }, 'request');
+    done();
   });
 
   await app.register(helmet, {
     contentSecurityPolicy: false,
+    frameguard: { action: 'deny' },
     strictTransportSecurity: settings.isHttps && { includeSubDomains: false },
   });
   await app.register(cookie);

@@ -1,0 +1,1 @@
+export { mapStyleUrl, streetMap } from './routes';
