@@ -1,23 +1,13 @@
 // Installs and builds whatever is missing or out of date.
-import {
-  copyFileSync,
-  cpSync,
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
-import { completeServiceWorker } from './service-worker.mjs';
+import { buildWeb } from './build-web.mjs';
 import { run, whenChanged } from './steps.mjs';
 
 const COMMON_INPUTS = ['package-lock.json', 'scripts/set-up.mjs', 'packages/domain/src'];
-const APP_INPUTS = ['src', 'public', 'index.ts', 'app.json'].map((name) => `apps/mobile/${name}`);
-const MAP_FILES = ['maplibre-gl.mjs', 'maplibre-gl-shared.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.css'];
+const APP_INPUTS = ['src', 'public', 'index.ts', 'app.json', 'app.config.ts', 'metro.config.js'].map(
+  (name) => `apps/mobile/${name}`,
+);
 
 // npm runs `prepare` after an install and before it packs, which is how an install from a git URL gets built.
 const npmCommand = process.argv.includes('--after-install') ? process.env.npm_command : undefined;
@@ -54,17 +44,4 @@ await whenChanged([...COMMON_INPUTS, 'apps/server/src'], 'dist/server.stamp', as
       if (/\.(txt|md)$/.test(name)) cpSync(join(features, feature, name), join('dist/server', name));
 });
 
-await whenChanged([...COMMON_INPUTS, ...APP_INPUTS], 'dist/web.stamp', () => {
-  // Expo exports only into the app's own folder.
-  run('npx expo export --platform web', 'apps/mobile');
-  rmSync('dist/web', { recursive: true, force: true });
-  renameSync('apps/mobile/dist', 'dist/web');
-  completeServiceWorker('dist/web');
-  mkdirSync('dist/web/maplibre', { recursive: true });
-  for (const name of MAP_FILES)
-    copyFileSync(`node_modules/maplibre-gl/dist/${name}`, `dist/web/maplibre/${name}`);
-  for (const name of readdirSync('dist/web', { recursive: true })) {
-    const path = join('dist/web', name);
-    if (/\.(m?js|css)$/.test(name)) writeFileSync(`${path}.gz`, gzipSync(readFileSync(path), { level: 9 }));
-  }
-});
+await whenChanged([...COMMON_INPUTS, ...APP_INPUTS, 'scripts/build-web.mjs'], 'dist/web.stamp', buildWeb);

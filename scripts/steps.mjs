@@ -5,8 +5,8 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 
 /** Runs a command with its output on stderr, which leaves stdout to the free-goods command. */
-export function run(command, cwd = '.') {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export function run(command, cwd = '.', settings = {}) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
   execSync(command, { cwd, env, stdio: ['ignore', 2, 2] });
 }
 
