@@ -1,15 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from './app';
 
-jest.mock('@maplibre/maplibre-react-native', () => ({}));
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-
 const patiently = { timeout: 20_000 };
 
 test('the app starts on Welcome, which checks its fields and switches language', async () => {

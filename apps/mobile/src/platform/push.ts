@@ -23,11 +23,17 @@ async function ensureChannel(): Promise<void> {
     });
 }
 
+/** Android deletes a token over the network. A sign-in that came sooner would register the dying one. */
+let leaving: Promise<unknown> | undefined;
+
 // No handler is set, so the open app shows no banner: its badges say the same.
 export const push: Push = {
   async permission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
+    const { granted, status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
+    // Android can hold the permission and still have the app's notifications switched off.
+    if (granted) return status === 'granted' ? 'granted' : 'refused';
+    // These are delivered, only quietly.
+    if (ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) return 'granted';
     return canAskAgain ? 'askable' : 'refused';
   },
   async ask() {
@@ -35,12 +41,19 @@ export const push: Push = {
     await Notifications.requestPermissionsAsync();
   },
   async subscribe() {
+    await leaving;
     await ensureChannel();
+    // If the device's own token changes later, the library tells Expo's service by itself.
     return { expoToken: (await Notifications.getExpoPushTokenAsync()).data };
   },
   async unsubscribe() {
-    await Notifications.dismissAllNotificationsAsync();
-    await Notifications.unregisterForNotificationsAsync();
+    leaving = Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      // The library would otherwise register the device again at the next start.
+      Notifications.setAutoServerRegistrationEnabledAsync(false),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+    await leaving;
   },
   onOpen(listener) {
     const open = (response: Notifications.NotificationResponse | null): void => {
