@@ -8,6 +8,8 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { eas: { projectId: 'test' } } } }));
+
 // Elements that keep their props, so that a test can read them and fire their events.
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'Map',

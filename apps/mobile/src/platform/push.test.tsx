@@ -53,3 +53,9 @@ test('the tap that started the app counts once, and one without a path not at al
   stop();
   expect(opened.mock.calls).toEqual([['messages/1']]);
 });
+
+test('a build without an Expo project does not ask', async () => {
+  const config = jest.replaceProperty(require('expo-constants'), 'expoConfig', {});
+  expect(await push.permission()).toBe('unsupported');
+  config.restore();
+});

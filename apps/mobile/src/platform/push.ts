@@ -1,4 +1,5 @@
 import type { PushTarget } from '@free-goods/domain/notifications';
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -29,6 +30,8 @@ let leaving: Promise<unknown> | undefined;
 // No handler is set, so the open app shows no banner: its badges say the same.
 export const push: Push = {
   async permission() {
+    // Expo's service gives no token to a build without a project.
+    if (!Constants.expoConfig?.extra?.eas?.projectId) return 'unsupported';
     const { granted, status, canAskAgain, ios } = await Notifications.getPermissionsAsync();
     // Android can hold the permission and still have the app's notifications switched off.
     if (granted) return status === 'granted' ? 'granted' : 'refused';

@@ -3,6 +3,7 @@ import type { ErrorEvent } from '@sentry/browser';
 export interface Sentry {
   capture(error: unknown, tags: Record<string, string>): void;
   setUser(id: string | undefined): void;
+  close(): Promise<void>;
 }
 
 /** The SDK knows a fatal error by its mechanism, and only then has it stored before the app dies. */
@@ -39,5 +40,6 @@ export async function startSentry(
   return {
     capture: (error, tags) => void sdk.captureException(error, { tags }),
     setUser: (id) => sdk.setUser(id ? { id } : null),
+    close: () => sdk.close(),
   };
 }

@@ -26,9 +26,11 @@ export const startSentry: typeof Native.startSentry = async (dsn, beforeSend) =>
     );
   }
 
-  addEventListener('error', (event) => capture(event.error));
-  addEventListener('unhandledrejection', (event) => capture(event.reason));
+  const listening = new AbortController();
+  addEventListener('error', (event) => capture(event.error), { signal: listening.signal });
+  addEventListener('unhandledrejection', (event) => capture(event.reason), { signal: listening.signal });
   return {
+    close: async () => listening.abort(),
     capture,
     setUser(id) {
       userId = id;

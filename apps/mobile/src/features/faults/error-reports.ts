@@ -9,6 +9,7 @@ import { session } from '../session';
 const FAULTS: FailureCode[] = ['INTERNAL', 'UNAVAILABLE', 'UNREACHABLE'];
 
 let sentry: Promise<Sentry> | undefined;
+let lastClosed = Promise.resolve();
 const reportedCalls = new Set<string>();
 
 /** Builds the event anew from what is safe. An error's message can quote what a user typed, so it is left out. */
@@ -55,8 +56,18 @@ onFailedCall(({ method, path }, error) => {
 export function useErrorReports(): void {
   const dsn = useServerInfo().data?.sentryDsn;
   useEffect(() => {
-    if (!dsn || sentry) return;
-    sentry = startSentry(dsn, outline);
-    sentry.then((client) => autorun(() => client.setUser(session.user?.id))).catch(() => undefined);
+    if (!dsn) return;
+    const started = lastClosed.then(() => startSentry(dsn, outline));
+    const stopFollowing = autorun(() => {
+      const userId = session.user?.id;
+      started.then((client) => client.setUser(userId)).catch(() => undefined);
+    });
+    sentry = started;
+    // Another server's faults are not this operator's to see.
+    return () => {
+      stopFollowing();
+      sentry = undefined;
+      lastClosed = started.then((client) => client.close()).catch(() => undefined);
+    };
   }, [dsn]);
 }
