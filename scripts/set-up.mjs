@@ -23,7 +23,8 @@ const MAP_FILES = ['maplibre-gl.mjs', 'maplibre-gl-shared.mjs', 'maplibre-gl-wor
 const npmCommand = process.argv.includes('--after-install') ? process.env.npm_command : undefined;
 // `npm ci` is run from here too, and only installs.
 if (npmCommand === 'ci') process.exit();
-const isJustInstalled = npmCommand && !['pack', 'publish'].includes(npmCommand) && existsSync('node_modules/esbuild');
+const isJustInstalled =
+  npmCommand && !['pack', 'publish'].includes(npmCommand) && existsSync('node_modules/esbuild');
 
 await whenChanged(['package-lock.json'], 'node_modules/.stamp', () => {
   if (isJustInstalled) return;

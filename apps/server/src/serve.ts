@@ -33,7 +33,9 @@ export async function serve(settings: Settings): Promise<void> {
   };
   if (settings.metrics) {
     const { serveMetrics } = await import('./infra/metrics');
-    await serveMetrics(server.app, server.services, settings.metrics).catch(refuse('METRICS_HOST, METRICS_PORT'));
+    await serveMetrics(server.app, server.services, settings.metrics).catch(
+      refuse('METRICS_HOST, METRICS_PORT'),
+    );
   }
   await server.app.ready();
   await server.app.listen({ host: settings.host, port: settings.port }).catch(refuse('HOST, PORT'));

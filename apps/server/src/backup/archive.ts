@@ -42,10 +42,16 @@ export async function writeArchive(path: string, entries: AsyncIterable<Entry>):
   const hash = createHash('sha256');
   const add = ({ name, content }: Entry): Promise<void> =>
     new Promise((resolve, reject) => {
-      pack.entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve())).on('error', reject);
+      pack
+        .entry({ name, mode: 0o600 }, content, (error) => (error ? reject(error) : resolve()))
+        .on('error', reject);
     });
   // Most of the bytes are JPEGs, on which harder work gains nothing.
-  const written = pipeline(pack, createGzip({ level: 1 }), createWriteStream(path, { mode: 0o600, flush: true }));
+  const written = pipeline(
+    pack,
+    createGzip({ level: 1 }),
+    createWriteStream(path, { mode: 0o600, flush: true }),
+  );
   let writeFailure: unknown;
   const ended = written.catch((error: unknown) => {
     writeFailure = error;
@@ -79,7 +85,7 @@ export async function* readArchive(path: string): AsyncGenerator<Entry> {
       const { name, size = 0 } = stream.header;
       if (isSealed || size > MAX_ENTRY_BYTES) throw new Error(`${name} does not belong`);
       const chunks: Buffer[] = [];
-      for await (const chunk of stream) chunks.push(chunk);
+      for await (const chunk of stream) chunks.push(chunk as Buffer);
       const entry = { name, content: Buffer.concat(chunks) };
       if (name === CHECKSUM) {
         if (String(entry.content) !== hash.digest('hex')) throw new Error('the checksum differs');
@@ -93,6 +99,8 @@ export async function* readArchive(path: string): AsyncGenerator<Entry> {
     if (!isSealed) throw new Error('it has no checksum');
   } catch (error) {
     const { syscall, message } = error as NodeJS.ErrnoException;
-    throw new Error(syscall ? `Can't read ${path}: ${message}` : `${path} is damaged, or is no backup: ${message}`);
+    throw new Error(
+      syscall ? `Can't read ${path}: ${message}` : `${path} is damaged, or is no backup: ${message}`,
+    );
   }
 }

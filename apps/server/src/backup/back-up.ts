@@ -7,7 +7,18 @@ import { systemClock, toIso } from '../infra/clock';
 import { connectDatabase, type Db } from '../infra/database';
 import { versionOf } from '../infra/database/versions';
 import { findFile, openPhotoStore, syncFolder } from '../infra/photo-store';
-import { type Entry, FORMAT, jsonEntry, MANIFEST, type Manifest, PHOTOS, ROWS, readArchive, UNFINISHED, writeArchive } from './archive';
+import {
+  type Entry,
+  FORMAT,
+  jsonEntry,
+  MANIFEST,
+  type Manifest,
+  PHOTOS,
+  ROWS,
+  readArchive,
+  UNFINISHED,
+  writeArchive,
+} from './archive';
 import { holdRemovals } from './hold';
 import { tablesAt } from './schema';
 import { fromSnapshot, type Snapshot } from './snapshot';
@@ -27,7 +38,10 @@ interface Run extends Task {
   photoList: string;
 }
 
-async function* rowEntries({ db, read }: Snapshot, { result, report, photoList }: Run): AsyncGenerator<Entry> {
+async function* rowEntries(
+  { db, read }: Snapshot,
+  { result, report, photoList }: Run,
+): AsyncGenerator<Entry> {
   const version = (await versionOf(db)) ?? '';
   const tables = (await tablesAt(version)).filter((table) => table.isArchived);
   yield jsonEntry(MANIFEST, {
@@ -40,13 +54,19 @@ async function* rowEntries({ db, read }: Snapshot, { result, report, photoList }
   for (const { name, columns } of tables) {
     let number = 0;
     for await (const rows of read(name, columns)) {
-      yield jsonEntry(`${ROWS}${name}/${++number}.json`, rows.map((row) => columns.map((column) => row[column])));
+      yield jsonEntry(
+        `${ROWS}${name}/${++number}.json`,
+        rows.map((row) => columns.map((column) => row[column])),
+      );
       result.rows += rows.length;
       report(`Saving ${name}`, result);
     }
   }
   for await (const rows of read('photos', ['key', 'unused_since']))
-    await appendFile(photoList, `${JSON.stringify(rows.map((row) => [row.key, row.unused_since === null]))}\n`);
+    await appendFile(
+      photoList,
+      `${JSON.stringify(rows.map((row) => [row.key, row.unused_since === null]))}\n`,
+    );
 }
 
 async function* photoEntries({ settings, live, result, report, photoList }: Run): AsyncGenerator<Entry> {
@@ -55,10 +75,13 @@ async function* photoEntries({ settings, live, result, report, photoList }: Run)
   async function entriesOf([key, isUsed]: ListedPhoto): Promise<Entry[]> {
     const names = [fileName(key, 'full'), fileName(key, 'thumb')];
     const files = await Promise.all(names.map((name) => findFile(store, name)));
-    const found = files.flatMap((content, index) => (content ? [{ name: PHOTOS + names[index], content }] : []));
+    const found = files.flatMap((content, index) =>
+      content ? [{ name: PHOTOS + names[index], content }] : [],
+    );
     if (found.length === names.length) result.photos++;
     else if (!isUsed) return [{ name: UNFINISHED + key, content: Buffer.alloc(0) }];
-    else if (await live.selectFrom('photos').select('key').where('key', '=', key).executeTakeFirst()) result.lostPhotos++;
+    else if (await live.selectFrom('photos').select('key').where('key', '=', key).executeTakeFirst())
+      result.lostPhotos++;
     else throw new Error('A photo was removed while the backup could not hold removals off. Run it again.');
     return found;
   }
@@ -89,7 +112,8 @@ async function refuseToReplaceOtherFile(file: string): Promise<void> {
   const entries = readArchive(file);
   const first = existing.isFile() ? await entries.next().catch(() => undefined) : undefined;
   await entries.return(undefined);
-  if (first?.value?.name !== MANIFEST) throw new Error(`${file} exists and is no backup, so it is not replaced.`);
+  if (first?.value?.name !== MANIFEST)
+    throw new Error(`${file} exists and is no backup, so it is not replaced.`);
 }
 
 /** Writes the archive beside `file`, and gives it that name only once it is whole. The database is not migrated. */
@@ -100,7 +124,12 @@ export async function backUp(task: Task, file: string): Promise<BackupResult> {
   let folder: string | undefined;
   try {
     folder = await mkdtemp(`${file}.unfinished-`);
-    const run = { ...task, live, photoList: join(folder, 'photos'), result: { rows: 0, photos: 0, lostPhotos: 0 } };
+    const run = {
+      ...task,
+      live,
+      photoList: join(folder, 'photos'),
+      result: { rows: 0, photos: 0, lostPhotos: 0 },
+    };
     await writeFile(run.photoList, '');
     await writeArchive(join(folder, 'archive'), allEntries(run));
     await rename(join(folder, 'archive'), file);

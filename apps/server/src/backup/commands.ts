@@ -37,7 +37,9 @@ export function addBackupCommands(program: Command): void {
       const result = await backUp(taskInTerminal(), resolve(file));
       console.log(`Saved ${inWords(result)} in ${resolve(file)}.`);
       if (result.lostPhotos === 0) return;
-      console.error(`The photo store lacks ${result.lostPhotos} photos that are in use. Check DATA_DIR and S3_URL.`);
+      console.error(
+        `The photo store lacks ${result.lostPhotos} photos that are in use. Check DATA_DIR and S3_URL.`,
+      );
       process.exitCode = 2;
     });
   program

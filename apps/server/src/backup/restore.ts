@@ -5,7 +5,16 @@ import { sql } from 'kysely';
 import { connectDatabase, type Db, databasePlace, sqlitePath } from '../infra/database';
 import { changeSchema, isKnownVersion, migrate, RECORDS, versionOf } from '../infra/database/versions';
 import { findFile, openPhotoStore, type PhotoStore } from '../infra/photo-store';
-import { type Entry, FORMAT, MANIFEST, type Manifest, PHOTOS, ROWS, readArchive, UNFINISHED } from './archive';
+import {
+  type Entry,
+  FORMAT,
+  MANIFEST,
+  type Manifest,
+  PHOTOS,
+  ROWS,
+  readArchive,
+  UNFINISHED,
+} from './archive';
 import { tablesAt } from './schema';
 import { untyped } from './snapshot';
 import { type Counts, FILES_AT_ONCE, type Task } from './task';
@@ -57,7 +66,9 @@ async function clearUnused(db: Db, { settings }: Run): Promise<void> {
   if (!version) return;
   if (settings.databaseUrl) await sql`lock table users in exclusive mode`.execute(db);
   if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst())
-    throw new Error(`The database at ${databasePlace(settings)} already holds data. Restore needs an empty one.`);
+    throw new Error(
+      `The database at ${databasePlace(settings)} already holds data. Restore needs an empty one.`,
+    );
   for (const { name } of (await tablesAt(version)).reverse()) await db.schema.dropTable(name).execute();
   await db.schema.dropTable(RECORDS).execute();
 }
@@ -66,9 +77,14 @@ async function insertRows(db: Db, { columns }: Manifest, { name, content }: Entr
   const [, table = ''] = name.split('/');
   const names = columns[table] ?? [];
   const lists: unknown[][] = JSON.parse(String(content));
-  const rows = lists.map((values) => Object.fromEntries(names.map((column, index) => [column, values[index]])));
+  const rows = lists.map((values) =>
+    Object.fromEntries(names.map((column, index) => [column, values[index]])),
+  );
   while (rows.length > 0)
-    await untyped(db).insertInto(table).values(rows.splice(0, MAX_VALUES / names.length)).execute();
+    await untyped(db)
+      .insertInto(table)
+      .values(rows.splice(0, MAX_VALUES / names.length))
+      .execute();
   return lists.length;
 }
 
@@ -89,7 +105,8 @@ async function load(db: Db, run: Run): Promise<Counts> {
   await clearUnused(db, run);
   await migrate(db, manifest.version);
   // The archive also holds any rows that a migration inserts.
-  for (const { name } of (await tablesAt(manifest.version)).reverse()) await untyped(db).deleteFrom(name).execute();
+  for (const { name } of (await tablesAt(manifest.version)).reverse())
+    await untyped(db).deleteFrom(name).execute();
 
   const counts = { rows: 0, photos: 0 };
   const files: Entry[] = [];
@@ -126,7 +143,14 @@ async function takeFilesBack({ file, store, filesSent, isStoreShared }: Run): Pr
 export async function restore(task: Task, file: string): Promise<RestoreResult> {
   const { settings, log } = task;
   const manifest = await check(task, file);
-  const run: Run = { ...task, file, manifest, store: openPhotoStore(settings), filesSent: 0, isStoreShared: false };
+  const run: Run = {
+    ...task,
+    file,
+    manifest,
+    store: openPhotoStore(settings),
+    filesSent: 0,
+    isStoreShared: false,
+  };
   const createsFile = !settings.databaseUrl && !existsSync(sqlitePath(settings));
   const db = await connectDatabase(settings, log, { create: true });
   let isUndone = false;

@@ -13,7 +13,9 @@ export interface Table {
 const LEFT_OUT = ['sign_ins', 'mail_links', 'rate_uses'];
 
 async function parentsOf(db: Db, table: string): Promise<string[]> {
-  const { rows } = await sql<{ table: string }>`select "table" from pragma_foreign_key_list(${table})`.execute(db);
+  const { rows } = await sql<{
+    table: string;
+  }>`select "table" from pragma_foreign_key_list(${table})`.execute(db);
   return rows.map((row) => row.table);
 }
 
@@ -37,7 +39,8 @@ export async function tablesAt(version: string): Promise<Table[]> {
         ordered.set(name, { name, columns: columns.map((column) => column.name), isArchived });
         waiting.delete(table);
       }
-      if (waiting.size === before) throw new Error('Foreign keys form a cycle, so no order can restore them.');
+      if (waiting.size === before)
+        throw new Error('Foreign keys form a cycle, so no order can restore them.');
     }
     return [...ordered.values()];
   } finally {

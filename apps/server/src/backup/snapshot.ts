@@ -37,7 +37,11 @@ export async function* fromSnapshot<Item>(
   isPostgres: boolean,
   readAll: (snapshot: Snapshot) => AsyncGenerator<Item>,
 ): AsyncGenerator<Item> {
-  const transaction = await db.startTransaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute();
+  const transaction = await db
+    .startTransaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute();
   const read = isPostgres ? readPostgres : readSqlite;
   try {
     yield* readAll({ db: transaction, read: (table, columns) => read(transaction, table, columns) });

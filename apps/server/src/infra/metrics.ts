@@ -18,7 +18,10 @@ function timeRequests(app: FastifyInstance, registry: Registry): void {
     registers: [registry],
   });
   app.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    durations.observe({ method, route: routeOptions.url ?? 'none', status: statusCode }, elapsedTime / SECOND);
+    durations.observe(
+      { method, route: routeOptions.url ?? 'none', status: statusCode },
+      elapsedTime / SECOND,
+    );
     done();
   });
 }

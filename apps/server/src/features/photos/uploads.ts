@@ -76,7 +76,11 @@ function discard(services: Services, key: string): Promise<void> {
 }
 
 /** Receives and stores a photo, and returns its key. The files are written outside any transaction. */
-export async function acceptUpload(services: Services, request: FastifyRequest, userId: string): Promise<string> {
+export async function acceptUpload(
+  services: Services,
+  request: FastifyRequest,
+  userId: string,
+): Promise<string> {
   const upload = await receiveFile(request);
   const answerOnce = (work: () => Promise<string>): Promise<string> =>
     writeOnce(services, request, digest(upload), work);

@@ -17,11 +17,17 @@ const CACHING = `public, max-age=${DAY / SECOND}`;
 const PROTOBUF = 'application/x-protobuf';
 const compress = promisify(gzip);
 
-const index = z.string().regex(/^\d{1,8}$/).transform(Number);
+const index = z
+  .string()
+  .regex(/^\d{1,8}$/)
+  .transform(Number);
 const tileParams = z
   .object({ zoom: index, x: index, y: index })
   .refine(({ zoom, x, y }) => zoom <= 26 && Math.max(x, y) < 2 ** zoom);
-const fontParams = z.object({ font: z.string().regex(/^\w[\w ,-]*$/), range: z.string().regex(/^\d+-\d+\.pbf$/) });
+const fontParams = z.object({
+  font: z.string().regex(/^\w[\w ,-]*$/),
+  range: z.string().regex(/^\d+-\d+\.pbf$/),
+});
 const spriteParams = z.object({ name: z.string().regex(/^\w+(@2x)?\.(json|png)$/) });
 
 /** Without TLS a server is opened under several names, such as localhost and its address on the Wi-Fi. */
@@ -71,7 +77,10 @@ async function addMapRoutes(app: FastifyInstance, settings: Settings, folder: st
     const style = styleFor(`${originFor(settings, request)}/map`, tiles.header, language);
     return send(reply, 'application/json', Buffer.from(JSON.stringify(style)));
   });
-  get('/map/tiles/:zoom/:x/:y', tileParams, async ({ zoom, x, y }) => [PROTOBUF, await tiles.read(zoom, x, y)]);
+  get('/map/tiles/:zoom/:x/:y', tileParams, async ({ zoom, x, y }) => [
+    PROTOBUF,
+    await tiles.read(zoom, x, y),
+  ]);
   get('/map/fonts/:font/:range', fontParams, async ({ font, range }) => [
     PROTOBUF,
     await readIfThere(join(folder, 'fonts', font, range)),

@@ -33,7 +33,11 @@ function failure(settings: Settings, error: unknown): Error {
 }
 
 /** Opens the database as it is. One from a newer release is refused. */
-export async function connectDatabase(settings: Settings, log: Logger, { create }: Opening = {}): Promise<Db> {
+export async function connectDatabase(
+  settings: Settings,
+  log: Logger,
+  { create }: Opening = {},
+): Promise<Db> {
   const { databaseUrl, dataDir } = settings;
   const none = 'there is none. Only `serve` and `restore` create one.';
   if (!databaseUrl && !create && !existsSync(sqlitePath(settings))) throw failure(settings, none);

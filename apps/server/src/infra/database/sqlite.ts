@@ -45,7 +45,10 @@ export function sqliteDialect(path: string): Dialect {
 
   class FileDriver extends SqliteDriver {
     /** A plain BEGIN takes the write lock late, and then fails outright beside a second process. */
-    override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    override async beginTransaction(
+      connection: DatabaseConnection,
+      settings?: TransactionSettings,
+    ): Promise<void> {
       const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
       await connection.executeQuery(CompiledQuery.raw(begin));
     }

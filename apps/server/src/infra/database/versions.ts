@@ -18,7 +18,8 @@ async function appliedMigrations(db: Db): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`select name from ${sql.table(RECORDS)}`.execute(db);
   const names = rows.map(({ name }) => name).sort();
   const unknown = names.find((name) => !isKnownVersion(name));
-  if (unknown) throw new Error(`it is from a newer release (it has migration ${unknown}). Upgrade this server.`);
+  if (unknown)
+    throw new Error(`it is from a newer release (it has migration ${unknown}). Upgrade this server.`);
   return names;
 }
 

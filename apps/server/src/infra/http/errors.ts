@@ -27,7 +27,10 @@ export function answerError(
     );
   if (code === 'UNAVAILABLE') {
     // A warning, so that an outage does not send one error report for each request.
-    request.log.warn({ err: error, route: request.routeOptions.url }, 'request met an outage or a full queue');
+    request.log.warn(
+      { err: error, route: request.routeOptions.url },
+      'request met an outage or a full queue',
+    );
     reply.header('retry-after', RETRY_AFTER_SECONDS);
   }
   if (data?.retryAfterSeconds) reply.header('retry-after', data.retryAfterSeconds);
