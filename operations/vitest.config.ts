@@ -2,5 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 // These tests run the built server against real PostgreSQL and SeaweedFS, so they are no part of `npm test`.
 export default defineConfig({
-  test: { dir: 'operations', include: ['**/*.test.ts'], testTimeout: 240_000, hookTimeout: 120_000 },
+  test: {
+    include: ['operations/*.test.ts'],
+    // Much of their time is waiting, so the two slow installs run beside the rest.
+    maxWorkers: 3,
+    testTimeout: 300_000,
+    hookTimeout: 120_000,
+  },
 });

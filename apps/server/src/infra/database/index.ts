@@ -9,7 +9,9 @@ import type { Db, Tables } from './tables';
 import { bringUpToDate, versionOf } from './versions';
 
 export { dropErasedPages, isAnyOf, lockName, lockRow, lockUser } from './portable';
+export { prepared, preparedOne } from './prepared';
 export type { Db, LocationColumns, Tables } from './tables';
+export { transact } from './transactions';
 
 interface Opening {
   /** Without it, a mistyped setting or the wrong folder is an error, and not a new, empty community. */

@@ -11,7 +11,7 @@ import {
   SqliteDriver,
   type TransactionSettings,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { statementCache } from './sqlite-statements';
 
 export const IN_MEMORY = ':memory:';
 const PRAGMAS = ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'secure_delete = on'];
@@ -36,11 +36,7 @@ export function sqliteDialect(path: string): Dialect {
     if (path !== IN_MEMORY && !existsSync(path)) closeSync(openSync(path, 'a', 0o600));
     file = new Sqlite(path);
     for (const pragma of PRAGMAS) await whenFree(() => file.pragma(pragma));
-    const statements = new LRUCache<string, Sqlite.Statement>({
-      max: 500,
-      memoMethod: (sql) => file.prepare(sql),
-    });
-    return { prepare: (sql) => statements.memo(sql), close: () => void file.close() };
+    return { prepare: statementCache(file), close: () => void file.close() };
   }
 
   class FileDriver extends SqliteDriver {
