@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import WebSocket from 'ws';
 import { createServer } from './app';
+import { MINUTE } from './infra/clock';
 import { serveMetrics } from './infra/metrics';
 import { startServer } from './testing/server';
 
@@ -47,7 +48,9 @@ test('a stop finishes a request under way, and outlasts no stalled client, socke
   const first = await startServer();
   const [user, leaver] = await first.users(2);
   await leaver.publish();
+  first.services.photoStore.remove = () => Promise.reject(new Error('The store is down'));
   await leaver.delete('/me');
+  first.wait(MINUTE);
   const server = await sibling(first);
   const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
   await new Promise((hasBegun) => {
