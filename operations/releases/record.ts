@@ -1,4 +1,4 @@
-// Records what an earlier commit's own server writes, for upgrade.test.ts: npx tsx operations/releases/record.ts COMMIT
+// Records what an earlier commit's own server writes, for upgrade.test.ts: npm run record-release -- COMMIT
 import { execFileSync, execSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
