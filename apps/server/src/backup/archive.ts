@@ -85,7 +85,7 @@ export async function* readArchive(path: string): AsyncGenerator<Entry> {
       const { name, size = 0 } = stream.header;
       if (isSealed || size > MAX_ENTRY_BYTES) throw new Error(`${name} does not belong`);
       const chunks: Buffer[] = [];
-      for await (const chunk of stream) chunks.push(chunk);
+      for await (const chunk of stream) chunks.push(chunk as Buffer);
       const entry = { name, content: Buffer.concat(chunks) };
       if (name === CHECKSUM) {
         if (String(entry.content) !== hash.digest('hex')) throw new Error('the checksum differs');
