@@ -27,7 +27,10 @@ await whenChanged([...COMMON_INPUTS, 'apps/server/src'], 'dist/server.stamp', as
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
   rmSync('dist/server', { recursive: true, force: true });
   await build({
-    entryPoints: ['apps/server/src/cli.ts'],
+    entryPoints: {
+      cli: 'apps/server/src/cli.ts',
+      'reader-thread': 'apps/server/src/infra/database/reader-thread.ts',
+    },
     outdir: 'dist/server',
     // What only some servers need loads when it is first used.
     splitting: true,

@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { sparingBackups } from './backup/hold';
 import { chores, jobs, preparations, routes } from './features';
 import { authenticate } from './features/accounts';
 import { type Clock, SECOND, systemClock } from './infra/clock';
-import { openDatabase } from './infra/database';
+import { openDatabase, sqlitePath } from './infra/database';
+import { openReaders } from './infra/database/readers';
 import { endsWithin } from './infra/deadline';
 import { gracefulClose } from './infra/http/closing';
 import { createApp } from './infra/http/create-app';
@@ -19,6 +21,9 @@ import { openSignals } from './infra/signals';
 // Docker kills a container ten seconds after it asks it to stop.
 const STOP_GRACE = 8 * SECOND;
 
+/** More than two can't be kept busy by one main thread. */
+const READER_THREADS = availableParallelism() > 2 ? 2 : 1;
+
 export interface Server {
   app: FastifyInstance;
   services: Services;
@@ -31,11 +36,13 @@ export interface Server {
 interface Surroundings {
   clock?: Clock;
   logStream?: DestinationStream;
+  /** The built `reader-thread.ts`. Without it, SQLite reads lists on the main thread too. */
+  readerScript?: URL;
 }
 
 export async function createServer(
   settings: Settings,
-  { clock = systemClock, logStream }: Surroundings = {},
+  { clock = systemClock, logStream, readerScript }: Surroundings = {},
 ): Promise<Server> {
   const { sentryDsn } = settings;
   const log = createLog(
@@ -43,11 +50,16 @@ export async function createServer(
     sentryDsn ? (await import('./infra/error-reports')).reportToSentry(sentryDsn) : undefined,
   );
   const db = await openDatabase(settings, log, { create: true });
+  const lists =
+    readerScript && !settings.databaseUrl
+      ? openReaders(sqlitePath(settings), readerScript, READER_THREADS)
+      : db;
   const services: Services = {
     settings,
     clock,
     log,
     db,
+    lists,
     photoStore: sparingBackups(openPhotoStore(settings), db, clock),
     mailer: createMailer(settings, log),
     signals: await openSignals(settings.databaseUrl, log),
@@ -68,7 +80,10 @@ export async function createServer(
     },
     async close(graceMs = STOP_GRACE) {
       await Promise.all([closeApp(graceMs), endsWithin(graceMs, worker.stop())]);
-      await endsWithin(SECOND, Promise.all([services.signals.close(), db.destroy()]));
+      await endsWithin(
+        SECOND,
+        Promise.all([services.signals.close(), lists.destroy().then(() => db.destroy())]),
+      );
     },
   };
 }

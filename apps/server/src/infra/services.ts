@@ -13,6 +13,8 @@ export interface Services {
   clock: Clock;
   log: Logger;
   db: Db;
+  /** The same data, for queries that read many rows. It can't write. */
+  lists: Db;
   photoStore: PhotoStore;
   mailer: Mailer | undefined;
   signals: Signals;

@@ -23,8 +23,8 @@ function presentMessage({ db }: Services, { userId, params }: InThread, seq: str
 }
 
 export const chatRoutes: Route[] = [
-  route(chatApi.threads, ({ db, clock }, { userId, query }) =>
-    listThreads(db, { userId, now: clock.now() }, query),
+  route(chatApi.threads, ({ lists, clock }, { userId, query }) =>
+    listThreads(lists, { userId, now: clock.now() }, query),
   ),
   route(chatApi.thread, presentThread),
   route(chatApi.messages, ({ db }, { userId, params, query }) => listMessages(db, userId, params.id, query)),

@@ -8,6 +8,7 @@ import {
 } from '@free-goods/domain/geo';
 import type { Search } from '@free-goods/domain/text';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { type Db, isAnyOf, prepared, type Tables } from '../../infra/database';
 import { squaredChordTo } from '../../infra/locations';
 import { type Cursor, readCursor } from '../../infra/paging';
@@ -16,6 +17,22 @@ import { anchorOf, holdsAll, isLikeAny, keyOf } from '../search';
 import { type Box, boxAround, EVERY_GIFT } from './cells';
 
 const FIRST_RING_M = 500;
+const MAX_GROWTH = 10;
+/** About one gift in forty fits a common search. */
+const SEARCH_WIDENING = 6;
+const AREAS_PER_DEGREE = 50;
+
+/** The radius that last held one gift in each area. It only decides where a search starts, never what it finds. */
+const spacings = new LRUCache<number, number>({ max: 20_000 });
+
+function areaOf({ lat, lng }: Point): number {
+  return Math.round(lat * AREAS_PER_DEGREE) * 360 * AREAS_PER_DEGREE + Math.round(lng * AREAS_PER_DEGREE);
+}
+
+function firstWidth(centre: Point, wanted: number, isSearch: boolean): number {
+  const spacing = spacings.get(areaOf(centre));
+  return (spacing ? 1.3 * spacing * Math.sqrt(wanted) : FIRST_RING_M) * (isSearch ? SEARCH_WIDENING : 1);
+}
 
 export type Circle = Point & { radiusKm: number };
 type Cells = SelectQueryBuilder<Tables, 'gift_cells', object>;
@@ -25,12 +42,7 @@ function matching(db: Db, search: Search): Cells {
   const anchor = anchorOf(search);
   const cells: Cells = db.selectFrom('gift_cells');
   const candidates = anchor
-    ? cells.where('key', 'in', [...new Set(anchor.map(keyOf))]).where(
-        isLikeAny(
-          sql`term || ' '`,
-          anchor.map((one) => `${one}%`),
-        ),
-      )
+    ? cells.where('key', 'in', [...new Set(anchor.map(keyOf))]).where(isLikeAny(sql`term || ' '`, anchor))
     : cells.where('key', '=', EVERY_GIFT);
   const others = search.filter((condition) => condition !== anchor);
   return others.length === 0
@@ -73,7 +85,7 @@ const nearestIn = prepared((db, ring: Ring & Cursor & { wanted: number }, filter
 
 /** Aims a little past the ring that would fill the page at the density found so far. */
 function growthFor(wanted: number, found: number): number {
-  return Math.min(3, Math.max(1.5, 1.2 * Math.sqrt(wanted / found)));
+  return Math.min(MAX_GROWTH, Math.max(1.5, 1.2 * Math.sqrt(wanted / found)));
 }
 
 /**
@@ -92,14 +104,17 @@ export async function findNearest(
   const radius = query.radiusKm * 1000;
   const wanted = query.limit + 1;
 
-  for (let width = FIRST_RING_M; ; ) {
+  for (let width = firstWidth(query, wanted, search.length > 0); ; ) {
     const reach = Math.min(radius, start + width);
     const found = await nearestIn(
       db,
       { ...ringAround(query, reach, viewer.userId), rank, id, wanted },
       filter,
     );
-    if (found.length === wanted || reach === radius) return found;
+    const farthest = found[wanted - 1];
+    if (farthest && search.length === 0 && !id)
+      spacings.set(areaOf(query), Math.max(1, metresOfSquaredChord(farthest.rank) / Math.sqrt(wanted)));
+    if (farthest || reach === radius) return found;
     width *= growthFor(wanted, found.length);
   }
 }

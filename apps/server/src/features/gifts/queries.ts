@@ -9,26 +9,28 @@ import { blockBetween, ensureVisible, type Onlooker } from '../blocks';
 import { searchFor } from '../search';
 import { explainerOf, type IndexedText } from '../vocabulary';
 import { type Circle, findNearest } from './nearby';
-import { giftView, type NamedGiftRow } from './views';
+import { giftView, type NamedGiftRow, viewColumns } from './views';
 
 function namedGifts(db: Db) {
   return db
     .selectFrom('gifts')
     .innerJoin('users as owner', 'owner.id', 'owner_id')
     .leftJoin('users as taker', 'taker.id', 'reserved_by')
-    .selectAll('gifts')
+    .select(viewColumns)
     .select(['owner.display_name as owner_name', 'taker.display_name as taker_name']);
 }
 
 const selectGift = preparedOne(
-  (db, { id }: { id: string }) => namedGifts(db).where('gifts.id', '=', id),
+  (db, { id }: { id: string }) => namedGifts(db).select(['terms', 'names']).where('gifts.id', '=', id),
   () => new Refusal('NOT_FOUND'),
 );
-const selectGifts = prepared((db, { ids }: { ids: string[] }) =>
-  namedGifts(db).where(isAnyOf(db, 'gifts.id', ids)),
+const selectGifts = prepared((db, { ids }: { ids: string[] }, withTerms: boolean) =>
+  namedGifts(db)
+    .$if(withTerms, (gifts) => gifts.select(['terms', 'names']))
+    .where(isAnyOf(db, 'gifts.id', ids)),
 );
 
-export function loadGift(db: Db, id: string): Promise<NamedGiftRow> {
+export function loadGift(db: Db, id: string): Promise<NamedGiftRow & IndexedText> {
   return selectGift(db, { id });
 }
 
@@ -60,13 +62,19 @@ export async function listFitting(
   const nearest = [...found.values()].sort((a, b) => a.rank - b.rank || (a.id < b.id ? -1 : 1));
   const { items, nextCursor } = toPage(nearest, query.limit, (place) => place);
   const ids = items.map(({ id }) => id);
-  const rows = await selectGifts(db, { ids });
+  const rows = await selectGifts(
+    db,
+    { ids },
+    searches.some((search) => search.length > 0),
+  );
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const gifts = ids.flatMap((id) => {
     const row = rowsById.get(id);
     // It may have been reserved between the two queries.
     if (row?.state !== 'available' || row.sanctions > 0) return [];
-    return Object.assign(giftView(row, viewer.userId, query), explain(row));
+    const { description, terms, names = '' } = row;
+    const gift = giftView(row, viewer.userId, query);
+    return terms === undefined ? gift : Object.assign(gift, explain({ description, terms, names }));
   });
   return { items: gifts, nextCursor };
 }

@@ -21,9 +21,9 @@ function present({ db }: Services, caller: Caller, giftId: string): Promise<Gift
 }
 
 export const giftRoutes: Route[] = [
-  route(giftApi.nearby, ({ db }, call) => listNearby(db, call, call.query)),
-  route(giftApi.pins, async ({ db }, call) => ({
-    items: await findPins(db, call, call.query),
+  route(giftApi.nearby, ({ lists }, call) => listNearby(lists, call, call.query)),
+  route(giftApi.pins, async ({ lists }, call) => ({
+    items: await findPins(lists, call, call.query),
     nextCursor: null,
   })),
   route(giftApi.read, ({ db }, call) => {
@@ -35,7 +35,7 @@ export const giftRoutes: Route[] = [
       lat === undefined || lng === undefined ? undefined : { lat, lng },
     );
   }),
-  route(giftApi.mine, ({ db }, { userId, query }) => listOwn(db, userId, 'giver', query)),
+  route(giftApi.mine, ({ lists }, { userId, query }) => listOwn(lists, userId, 'giver', query)),
   route(giftApi.myReservations, ({ db }, { userId, query }) =>
     listOwn(db, userId, 'taker', { ...query, state: query.state ?? 'reserved' }),
   ),

@@ -4,7 +4,32 @@ import { toIso } from '../../infra/clock';
 import { locationView } from '../../infra/locations';
 import type { GiftRow } from './storage';
 
-export type NamedGiftRow = GiftRow & { owner_name: string; taker_name: string | null };
+/** All but the columns for searching, which are most of a row. */
+export const viewColumns = [
+  'gifts.id',
+  'owner_id',
+  'photos',
+  'description',
+  'condition',
+  'lat',
+  'lng',
+  'town',
+  'street',
+  'house_number',
+  'state',
+  'reserved_by',
+  'reserved_at',
+  'collected_at',
+  'thread_id',
+  'version',
+  'gifts.sanctions',
+  'asked_at',
+  'gifts.created_at',
+  'updated_at',
+] as const;
+
+type ViewedRow = Omit<GiftRow, 'terms' | 'names'>;
+export type NamedGiftRow = ViewedRow & { owner_name: string; taker_name: string | null };
 
 type Reservation = Pick<Gift, 'reservedBy' | 'taker' | 'reservedAt' | 'collectedAt' | 'threadId'>;
 
@@ -16,7 +41,7 @@ const noReservation: Reservation = {
   threadId: null,
 };
 
-export function factsOf(row: GiftRow): GiftFacts {
+export function factsOf(row: ViewedRow): GiftFacts {
   return {
     ownerId: row.owner_id,
     reservedBy: row.reserved_by,
@@ -41,6 +66,9 @@ function reservationView(row: NamedGiftRow): Reservation {
 export function giftView(row: NamedGiftRow, viewerId: string, position?: Point): Gift {
   const facts = factsOf(row);
   const role = roleOf(facts, viewerId);
+  const reservation = role === 'neighbour' ? noReservation : reservationView(row);
+  const location = locationView(row, { exactPoint: role === 'giver', address: seesAddress(facts, viewerId) });
+  const createdAt = toIso(row.created_at);
   return {
     id: row.id,
     ownerId: row.owner_id,
@@ -48,15 +76,22 @@ export function giftView(row: NamedGiftRow, viewerId: string, position?: Point):
     photos: JSON.parse(row.photos),
     description: row.description,
     condition: row.condition,
-    location: locationView(row, { exactPoint: role === 'giver', address: seesAddress(facts, viewerId) }),
-    distanceKm: position ? roundedKm(distanceMetres(position, publicPoint(row))) : null,
+    location,
+    distanceKm: position
+      ? roundedKm(distanceMetres(position, role === 'giver' ? publicPoint(row) : location))
+      : null,
+
     state: row.state,
     version: row.version,
     hidden: row.sanctions > 0 || undefined,
     needsConfirming: (role === 'giver' && row.asked_at !== null) || undefined,
     actions: actionsFor(facts, viewerId),
-    createdAt: toIso(row.created_at),
-    updatedAt: toIso(row.updated_at),
-    ...(role === 'neighbour' ? noReservation : reservationView(row)),
+    createdAt,
+    updatedAt: row.updated_at === row.created_at ? createdAt : toIso(row.updated_at),
+    reservedBy: reservation.reservedBy,
+    taker: reservation.taker,
+    reservedAt: reservation.reservedAt,
+    collectedAt: reservation.collectedAt,
+    threadId: reservation.threadId,
   };
 }

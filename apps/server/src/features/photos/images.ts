@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 import { Refusal } from '@free-goods/domain/api';
 import { type PhotoSize, photoLimits } from '@free-goods/domain/photos';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Sharp } from 'sharp';
 
 // Allow only the decoders that we need: SVG and the rest never see an upload.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -16,11 +16,14 @@ sharp.concurrency(1);
 const rendering = pLimit(availableParallelism() > 2 ? 2 : 1);
 
 const THUMBNAIL_SIDE = 400;
-const QUALITIES = [80, 65, 50, 35, 20, 5];
+const FULL_ENCODINGS = [80, 65, 50, 35, 20, 5].map((quality) => ({ quality }));
 
-async function jpegWithin(image: Sharp, maxBytes: number): Promise<Buffer> {
-  for (const quality of QUALITIES) {
-    const jpeg = await image.jpeg({ quality }).toBuffer();
+/** Home shows a dozen at once, so each should be light. mozjpeg is slower, which so few pixels can afford. */
+const THUMBNAIL_ENCODINGS = [60, 45, 30, 5].map((quality) => ({ quality, mozjpeg: true }));
+
+async function jpegWithin(image: Sharp, maxBytes: number, encodings: JpegOptions[]): Promise<Buffer> {
+  for (const encoding of encodings) {
+    const jpeg = await image.jpeg(encoding).toBuffer();
     if (jpeg.length <= maxBytes) return jpeg;
   }
   throw new Refusal('TOO_LARGE');
@@ -51,8 +54,8 @@ async function render(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
     .clone()
     .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true });
   return {
-    full: await jpegWithin(pixels, photoLimits.storedBytes),
-    thumb: await jpegWithin(small, photoLimits.thumbnailBytes),
+    full: await jpegWithin(pixels, photoLimits.storedBytes, FULL_ENCODINGS),
+    thumb: await jpegWithin(small, photoLimits.thumbnailBytes, THUMBNAIL_ENCODINGS),
   };
 }
 

@@ -1,7 +1,7 @@
 // How the matcher's terms are stored, and asked for in SQL.
 import { parseSearch, type Search } from '@free-goods/domain/text';
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
-import { isToken, searchOf, termsOf } from '../vocabulary';
+import { isQuality, isToken, searchOf, termsOf } from '../vocabulary';
 
 const KEY_LENGTH = 3;
 /** No search is longer, and PostgreSQL limits the size of an index entry. */
@@ -27,7 +27,9 @@ export function keyOf(term: string): string {
   return isToken(term) ? term : Array.from(term.trimEnd()).slice(0, KEY_LENGTH).join('');
 }
 
-function shortestLength(alternatives: string[]): number {
+/** A long word is likely to be rare, unless it names a quality. */
+function rarityOf(alternatives: string[]): number {
+  if (alternatives.some(isQuality)) return 0;
   return Math.min(...alternatives.map((alternative) => Array.from(alternative).length));
 }
 
@@ -37,13 +39,13 @@ export function anchorOf(search: Search): string[] | undefined {
     .filter((alternatives) =>
       alternatives.every((one) => one.endsWith(' ') || Array.from(one).length >= KEY_LENGTH),
     )
-    .toSorted((a, b) => shortestLength(b) - shortestLength(a))[0];
+    .toSorted((a, b) => rarityOf(b) - rarityOf(a))[0];
 }
 
-// Terms are letters, digits and `#`, so none of them is a wildcard.
-export function isLikeAny(text: RawBuilder<string>, patterns: string[]): Expression<SqlBool> {
+/** Terms hold no wildcard. The pattern is put together in SQL, because SQLite plans a bare `like ?` anew at each use. */
+export function isLikeAny(text: RawBuilder<string>, beginnings: string[]): Expression<SqlBool> {
   return sql`(${sql.join(
-    patterns.map((pattern) => sql`${text} like ${pattern}`),
+    beginnings.map((beginning) => sql`${text} like (${beginning} || '%')`),
     sql` or `,
   )})`;
 }
@@ -53,7 +55,7 @@ export function holdsAll(search: Search): RawBuilder<boolean> {
   const conditions = search.map((alternatives) =>
     isLikeAny(
       sql`terms || ' '`,
-      alternatives.map((one) => `% ${one}%`),
+      alternatives.map((one) => `% ${one}`),
     ),
   );
   return sql`(${sql.join(conditions, sql` and `)})`;

@@ -1,5 +1,5 @@
 export { explainerOf, type IndexedText, namesIn } from './explanation';
-export { vocabularyVersion } from './lexicon';
+export { isQuality, vocabularyVersion } from './lexicon';
 export { fits, searchOf, termsOf } from './matching';
 export { needOf } from './needs';
 export { isToken } from './senses';

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { LANGUAGES, type Language, type Line, namesOf, parseGoodsFile } from './goods-file';
 import { formsOf } from './inflection';
 import { LINKS, type Link } from './links';
-import { emptySense, type Sense, sensesOf } from './senses';
+import { emptySense, type Sense, sensesOf, tokenOf } from './senses';
 
 /** Raise it when a change of the code gives any text other terms. */
 const RULES_VERSION = 1;
@@ -16,6 +16,8 @@ export interface Lexicon {
   entries: Map<string, Entry>;
   /** The keys with which a longer key begins. */
   beginnings: Set<string>;
+  /** The tokens of materials, colours and the like, which far more texts have than that of any one good. */
+  qualities: Set<string>;
   version: string;
 }
 
@@ -76,9 +78,16 @@ export function buildLexicon(content: string): Lexicon {
   // Comments and line ends change no term, so they cause no new indexing.
   const data = JSON.stringify([LINKS, lines.map(({ number: _, ...line }) => line)]);
   const version = `${RULES_VERSION}-${createHash('sha256').update(data).digest('hex').slice(0, 16)}`;
-  return { entries, beginnings, version };
+  const qualities = lines
+    .filter(({ kind }) => kind === 'qualifier' || kind === 'remark')
+    .map(({ id }) => tokenOf(id, 'thing'));
+  return { entries, beginnings, qualities: new Set(qualities), version };
 }
 
 export const lexicon: Lexicon = buildLexicon(readFileSync(new URL('./goods.txt', import.meta.url), 'utf8'));
 
 export const vocabularyVersion: string = lexicon.version;
+
+export function isQuality(term: string): boolean {
+  return lexicon.qualities.has(term);
+}

@@ -6,15 +6,34 @@ import {
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type LimitNode,
+  SqliteAdapter,
   type SqliteDatabase,
-  SqliteDialect,
   SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
   type TransactionSettings,
 } from 'kysely';
 import { statementCache } from './sqlite-statements';
 
 export const IN_MEMORY = ':memory:';
-const PRAGMAS = ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'secure_delete = on'];
+const PRAGMAS = [
+  'journal_mode = wal',
+  'synchronous = full',
+  'foreign_keys = on',
+  'secure_delete = on',
+  'temp_store = memory',
+  // Pages that many writes touch are copied to the file less often.
+  'wal_autocheckpoint = 4000',
+];
+
+/** SQLite plans a statement anew each time that a bare `limit ?` is bound, which costs more than most queries do. */
+class StableLimitCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit(node);
+    this.append(' + 0');
+  }
+}
 
 /** Waits out another process that holds the file for longer than SQLite itself waits, as a migration may. */
 export async function whenFree<Result>(work: () => Result | Promise<Result>): Promise<Result> {
@@ -26,6 +45,15 @@ export async function whenFree<Result>(work: () => Result | Promise<Result>): Pr
       await sleep(Math.random() * 100);
     }
   }
+}
+
+export function sqliteDialectOn(driver: Driver): Dialect {
+  return {
+    createDriver: () => driver,
+    createQueryCompiler: () => new StableLimitCompiler(),
+    createAdapter: () => new SqliteAdapter(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
 }
 
 export function sqliteDialect(path: string): Dialect {
@@ -54,9 +82,5 @@ export function sqliteDialect(path: string): Dialect {
     }
   }
 
-  return new (class extends SqliteDialect {
-    override createDriver(): Driver {
-      return new FileDriver({ database });
-    }
-  })({ database });
+  return sqliteDialectOn(new FileDriver({ database }));
 }
