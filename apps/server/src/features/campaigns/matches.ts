@@ -57,7 +57,7 @@ export async function listMatches(db: Db, viewer: Viewer, id: string, page: Page
   return listFitting(
     db,
     viewer,
-    open.map(({ need }) => need),
+    [...new Map(open.map(({ need }) => [JSON.stringify(need), need])).values()],
     { ...page, ...publicPoint(campaign), radiusKm: RADIUS_KM },
     ({ terms }) => ({
       meets: open.filter(({ need }) => fits(need, terms.split(' '))).map(({ name }) => name),

@@ -28,14 +28,16 @@ async function presentPledge(services: Services, caller: Caller, id: string): Pr
 }
 
 export const campaignRoutes: Route[] = [
-  route(campaignApi.list, (services, call) => listActive(services.db, viewer(services, call), call.query)),
+  route(campaignApi.list, (services, call) => listActive(services.lists, viewer(services, call), call.query)),
   route(campaignApi.mine, (services, call) =>
     listOwnCampaigns(services.db, viewer(services, call), call.query),
   ),
   route(campaignApi.read, (services, call) => present(services, call, call.params.id)),
-  route(campaignApi.needs, (services, call) => listNeedsMet(services.db, viewer(services, call), call.query)),
+  route(campaignApi.needs, (services, call) =>
+    listNeedsMet(services.lists, viewer(services, call), call.query),
+  ),
   route(campaignApi.matches, (services, call) =>
-    listMatches(services.db, viewer(services, call), call.params.id, call.query),
+    listMatches(services.lists, viewer(services, call), call.params.id, call.query),
   ),
   command(campaignApi.launch, {
     limit: { name: 'campaigns', count: 20, windowMs: DAY },
@@ -68,7 +70,7 @@ export const campaignRoutes: Route[] = [
   download(pledgeApi.spreadsheet, async (services, call) => ({
     name: 'pledges.csv',
     type: 'text/csv; charset=utf-8',
-    content: await pledgesAsCsv(services.db, viewer(services, call), call.params.id),
+    content: await pledgesAsCsv(services.lists, viewer(services, call), call.params.id),
   })),
   command(pledgeApi.make, {
     limit: { name: 'pledges', count: 200, windowMs: DAY },

@@ -64,7 +64,7 @@ async function dataOf(db: Db, viewer: { userId: string; now: number }): Promise<
 
 /** Photos are read one at a time, as the download goes, and lie in the archive under their keys. */
 export async function exportAccount(
-  { db, clock, photoStore }: Services,
+  { lists: db, clock, photoStore }: Services,
   userId: string,
 ): Promise<NodeJS.ReadableStream> {
   const mtime = new Date(clock.now());

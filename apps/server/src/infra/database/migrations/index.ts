@@ -10,6 +10,7 @@ import { addSafety } from './0008-safety';
 import { addNotifications } from './0009-notifications';
 import { addHandovers } from './0010-handovers';
 import { addMatching } from './0011-matching';
+import { indexPledgeStates } from './0012-pledge-states';
 
 /** A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   '0009-notifications': { up: addNotifications },
   '0010-handovers': { up: addHandovers },
   '0011-matching': { up: addMatching },
+  '0012-pledge-states': { up: indexPledgeStates },
 };
