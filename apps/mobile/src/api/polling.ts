@@ -1,4 +1,4 @@
-/** With a live socket, a poll is only a safety net. */
+/** With a live socket, a poll is only a safety net, and what notices a server that hangs. */
 const LIVE_POLL_MS = 30_000;
 
 let isLive = false;
@@ -8,6 +8,6 @@ export function setLive(live: boolean): void {
 }
 
 /** A query's `refetchInterval`. */
-export function pollEvery(milliseconds: number, whileLive = LIVE_POLL_MS): () => number {
-  return () => (isLive ? whileLive : milliseconds);
+export function pollEvery(milliseconds: number): () => number {
+  return () => (isLive ? LIVE_POLL_MS : milliseconds);
 }

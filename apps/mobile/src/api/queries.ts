@@ -11,6 +11,7 @@ import {
 import { useMemo } from 'react';
 import { call } from './client';
 import { codeOf, isPassing } from './errors';
+import { pollEvery } from './polling';
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
@@ -63,8 +64,9 @@ export function usePagedList<Item extends { id: string }>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     ...options,
-    // A poll fetches every loaded page again, so a long list is polled less often.
-    refetchInterval: ({ state }) => pollMs && pollMs * (state.data?.pages.length ?? 1),
+    // A poll fetches every loaded page again, so a long list is polled less often. So is one whose news the socket brings.
+    refetchInterval: ({ state }) =>
+      pollMs && (options.meta ? pollEvery(pollMs)() : pollMs) * (state.data?.pages.length ?? 1),
   });
   // An item that moves between two fetches can be on both pages.
   const items = useMemo(

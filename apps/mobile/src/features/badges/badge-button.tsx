@@ -7,8 +7,7 @@ import { CountBadge, IconButton, type IconName } from '../../ui';
 import { useText } from './texts';
 
 const POLL_MS = 3000;
-/** Beside a live socket, this poll is what notices a server that hangs. */
-const LIVE_POLL_MS = 10_000;
+
 const nothingUnread: Unread = { messages: 0, notifications: 0 };
 
 /** The counts are polled more often than any list, and bring the lists up to date when they rise. */
@@ -23,7 +22,7 @@ export function useUnread(): Unread {
         if (unread.notifications > before.notifications) refresh('notifications');
         return unread;
       },
-      refetchInterval: pollEvery(POLL_MS, LIVE_POLL_MS),
+      refetchInterval: pollEvery(POLL_MS),
       subscribed: useIsFocused(),
     }).data ?? nothingUnread
   );

@@ -1,10 +1,14 @@
 import { invalidField } from '@free-goods/domain/api';
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
+import pLimit from 'p-limit';
 import { newSecret } from '../../infra/ids';
 
 // OWASP's minimum for Argon2id, which is the library's default algorithm.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+/** One at a time: a wave of sign-ins must leave cores for everyone else. */
+const inTurn = pLimit(1);
 
 const decoyHash = hash(newSecret(), COST);
 
@@ -12,10 +16,11 @@ const decoyHash = hash(newSecret(), COST);
 export async function hashNewPassword(password: string): Promise<string> {
   if (dictionary['passwords-common'].includes(password.toLowerCase()) || /^(.)\1+$/u.test(password))
     throw invalidField('password', 'too_common');
-  return hash(password, COST);
+  return inTurn(() => hash(password, COST));
 }
 
 /** Takes as long without a hash as with one, so that timing does not tell who has an account. */
 export async function passwordMatches(storedHash: string | undefined, password: string): Promise<boolean> {
-  return verify(storedHash ?? (await decoyHash), password);
+  const known = storedHash ?? (await decoyHash);
+  return inTurn(() => verify(known, password));
 }

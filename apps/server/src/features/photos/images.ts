@@ -13,7 +13,7 @@ sharp.cache(false);
 sharp.concurrency(1);
 
 // Each takes a core and one of libuv's four threads, which file reads and password hashes need too.
-const rendering = pLimit(availableParallelism() > 2 ? 2 : 1);
+const rendering = pLimit(availableParallelism() > 4 ? 2 : 1);
 
 const THUMBNAIL_SIDE = 400;
 const FULL_ENCODINGS = [80, 65, 50, 35, 20, 5].map((quality) => ({ quality }));
