@@ -1,3 +1,3 @@
 import config from '../playwright.config';
 
-export default { ...config, testDir: '.', testMatch: 'screenshots.ts', timeout: 300_000 };
+export default { ...config, testDir: '.', testMatch: 'screenshots.ts', timeout: 600_000 };

@@ -1,7 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 // zod's index hands on these parts, which the app never calls: messages in 60 languages, a compiler and converters.
-const UNUSED = /zod[\\/]v4[\\/](locales[\\/]index|core[\\/](compile|serialize)|classic[\\/](from-json-schema|deserialize))\.js$/;
+const UNUSED =
+  /zod[\\/]v4[\\/](locales[\\/]index|core[\\/](compile|serialize)|classic[\\/](from-json-schema|deserialize))\.js$/;
 
 const config = getDefaultConfig(__dirname);
 config.resolver.resolveRequest = (context, name, platform) => {

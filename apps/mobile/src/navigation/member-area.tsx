@@ -1,7 +1,14 @@
 // Everything behind the sign-in. It is a file of its own on the web, so that Welcome need not wait for it.
 import type { Thread } from '@free-goods/domain/chat';
 import type { ReactNode } from 'react';
-import { CampaignScreen, CampaignsScreen, EditCampaignScreen, MatchesScreen, NewCampaignScreen, PledgeThreadCard } from '../features/campaigns';
+import {
+  CampaignScreen,
+  CampaignsScreen,
+  EditCampaignScreen,
+  MatchesScreen,
+  NewCampaignScreen,
+  PledgeThreadCard,
+} from '../features/campaigns';
 import { MessagesScreen, ThreadScreen } from '../features/chat';
 import { GiftScreen, GiftThreadCard, HomeScreen } from '../features/gifts';
 import { EditGiftScreen, NewGiftScreen } from '../features/give';

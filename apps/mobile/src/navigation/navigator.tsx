@@ -6,7 +6,13 @@ import { CrashBoundary, useErrorReports } from '../features/faults';
 import { LegalScreen } from '../features/legal';
 import { NoticeScreen } from '../features/safety';
 import { session } from '../features/session';
-import { ConfirmEmailScreen, ForgotScreen, ResetScreen, UnsubscribeScreen, WelcomeScreen } from '../features/welcome';
+import {
+  ConfirmEmailScreen,
+  ForgotScreen,
+  ResetScreen,
+  UnsubscribeScreen,
+  WelcomeScreen,
+} from '../features/welcome';
 import { linkingFor } from './linking';
 import { Stack } from './routes';
 import { useMemberArea } from './use-member-area';
@@ -33,12 +39,17 @@ export const Navigator = observer(function Navigator(): ReactNode {
   const linking = useMemo(() => linkingFor(server), [server]);
   const [isReady, setReady] = useState(false);
   const area = useMemberArea(user !== undefined);
-  const member = user && area && { id: user.id, screens: user.suspended ? area.suspendedScreens : area.screens };
+  const member = user &&
+    area && { id: user.id, screens: user.suspended ? area.suspendedScreens : area.screens };
   // Someone who has just signed in stays on Welcome until the rest has loaded.
   if (!restored || (user && !area && !isReady)) return null;
   return (
     <NavigationContainer linking={linking} onReady={() => setReady(true)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={guardScreen}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
         <Stack.Group navigationKey={member?.id}>{member?.screens ?? visitorScreens}</Stack.Group>
         <Stack.Screen name="Reset" component={ResetScreen} />
         <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useOnline } from '../api';
 import { Icon, type IconName } from './icon';
+import { choiceKeys } from './keyboard';
 import { Text } from './text';
 import { type ColorName, radius, space, TOUCH_TARGET, useColors } from './theme';
 
@@ -23,6 +24,7 @@ export function Touchable({ label, style, disabled, ...rest }: TouchableProps): 
       role="button"
       aria-label={label}
       disabled={disabled}
+      {...(rest['aria-checked'] !== undefined && choiceKeys)}
       {...rest}
       style={({ pressed }) => [
         { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, opacity: disabled ? 0.5 : pressed ? 0.7 : 1 },
@@ -37,6 +39,10 @@ const variants = {
   secondary: { ground: 'actionSoft', ink: 'onActionSoft' },
   danger: { ground: 'dangerSoft', ink: 'danger' },
   plain: { ground: 'sunken', ink: 'text' },
+  /** On a tinted ground, such as a notice's. */
+  raised: { ground: 'card', ink: 'text' },
+  /** What destroys, where it must not draw the eye. */
+  quietDanger: { ground: 'sunken', ink: 'danger' },
 } satisfies Record<string, { ground: ColorName; ink: ColorName }>;
 
 export interface ButtonProps extends TouchableProps {
@@ -71,6 +77,7 @@ export function Button({
     borderRadius: pill ? radius.pill : radius.control,
     paddingHorizontal: pill ? space.md : space.lg,
     paddingVertical: pill ? space.sm : space.md,
+    gap: pill ? space.xs : space.sm,
   };
   return (
     <Touchable
@@ -109,13 +116,14 @@ export function WriteButton({ disabled, ...rest }: ButtonProps): ReactNode {
 
 export function IconButton({
   icon,
+  color,
   style,
   children,
   ...rest
-}: TouchableProps & { icon: IconName; children?: ReactNode }): ReactNode {
+}: TouchableProps & { icon: IconName; color?: ColorName; children?: ReactNode }): ReactNode {
   return (
     <Touchable {...rest} style={[centred, { borderRadius: radius.pill }, style]}>
-      <Icon name={icon} size={24} />
+      <Icon name={icon} size={24} color={color} />
       {children}
     </Touchable>
   );

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Button } from './buttons';
 import { Row, Stack } from './layout';
 import { Text } from './text';
-import { space } from './theme';
+import { space, useColors } from './theme';
 
 /** One line that scrolls sideways, to the edges of the screen. */
 export function Strip({ children }: { children: ReactNode }): ReactNode {
@@ -12,8 +12,8 @@ export function Strip({ children }: { children: ReactNode }): ReactNode {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg }}
-      contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.lg }}
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs }}
+      contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs }}
     >
       {children}
     </ScrollView>
@@ -29,6 +29,7 @@ interface Props<Value> {
 
 /** One choice out of more than `Segmented` can hold. */
 export function Chips<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
+  const { action, sunken } = useColors();
   return (
     <Stack gap="xs">
       <Text size="small" bold>
@@ -42,7 +43,12 @@ export function Chips<Value>({ label, options, value, onChange }: Props<Value>):
             role="radio"
             aria-checked={option.value === value}
             label={option.label}
-            variant={option.value === value ? 'primary' : 'plain'}
+            variant={option.value === value ? 'secondary' : 'plain'}
+            style={{
+              borderWidth: 2,
+              paddingHorizontal: space.md - 2,
+              borderColor: option.value === value ? action : sunken,
+            }}
             onPress={() => onChange(option.value)}
           />
         ))}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { codeOf, useOnline } from '../api';
+import { codeOf, isPassing, useOnline } from '../api';
 import { useCommonText, useErrorText } from '../i18n';
 import { Button, type ButtonProps } from './buttons';
 import { Illustration } from './illustration';
@@ -35,8 +35,9 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
     <View
       style={[
         {
-          minWidth: 20,
-          padding: 2,
+          minWidth: 18,
+          paddingHorizontal: space.xs,
+          paddingVertical: 1,
           alignItems: 'center',
           backgroundColor: action,
           borderRadius: radius.pill,
@@ -55,35 +56,51 @@ export function Notice({
   tone,
   message,
   action,
+  children,
 }: {
   tone: Tone;
   message: string;
   action?: ButtonProps;
+  children?: ReactNode;
 }): ReactNode {
   const { ground, ink } = tones[tone];
   return (
     <Row
       wrap
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={{ backgroundColor: useColors()[ground], borderRadius: radius.control, padding: space.md }}
+      style={{
+        backgroundColor: useColors()[ground],
+        borderRadius: radius.control,
+        padding: action ? space.sm : space.md,
+        paddingLeft: space.md,
+      }}
     >
-      <Text size="small" color={ink} style={{ flexGrow: 1, flexBasis: 160 }}>
+      <Text size="small" color={ink} style={{ flexGrow: 1, flexBasis: 120 }}>
         {message}
       </Text>
-      {action && <Button pill variant="plain" {...action} />}
+      {action && <Button pill variant="raised" {...action} />}
+      {children}
     </Row>
   );
 }
 
 /** Keeps the place of what is loading, with one block for each height. */
-export function Skeleton({ heights }: { heights: number[] }): ReactNode {
+export function Skeleton({ heights, columns = 1 }: { heights: number[]; columns?: number }): ReactNode {
   const { sunken } = useColors();
   const t = useCommonText();
   const blocks = heights.map((height, position) => ({ height, position }));
+  const cells = Array.from({ length: columns }, (_, column) => column);
   return (
-    <Stack role="progressbar" aria-label={t('loading')} style={{ flexGrow: 1 }}>
+    <Stack role="progressbar" aria-label={t('loading')} gap="sm" style={{ flexGrow: 1 }}>
       {blocks.map(({ height, position }) => (
-        <View key={position} style={{ height, backgroundColor: sunken, borderRadius: radius.card }} />
+        <Row key={position}>
+          {cells.map((column) => (
+            <View
+              key={column}
+              style={{ flex: 1, height, backgroundColor: sunken, borderRadius: radius.card }}
+            />
+          ))}
+        </Row>
       ))}
     </Stack>
   );
@@ -102,15 +119,16 @@ export function EmptyState({ message, action }: { message: string; action?: Butt
 }
 
 interface LoadingProps {
-  query: { error: unknown; isPending: boolean; refetch(): unknown };
+  query: { error: unknown; isPending: boolean; refetch(): unknown; data?: unknown; items?: unknown[] };
   skeleton: number[];
+  columns?: number;
   errorMessage?: string;
   /** Shown once the query has loaded, as for an empty list. */
   children?: ReactNode;
 }
 
 /** What stands in for a query's data while there is none. */
-export function Loading({ query, skeleton, errorMessage, children }: LoadingProps): ReactNode {
+export function Loading({ query, skeleton, columns, errorMessage, children }: LoadingProps): ReactNode {
   const t = useCommonText();
   const errorText = useErrorText();
   // The banner already says why. What was loaded stays, and the rest comes by itself.
@@ -119,15 +137,20 @@ export function Loading({ query, skeleton, errorMessage, children }: LoadingProp
     return isMissing ? <Notice tone="neutral" message={errorMessage ?? t('notStored')} /> : children;
   }
   if (codeOf(query.error) === 'NOT_FOUND') return <EmptyState message={errorText(query.error)} />;
-  if (query.error)
+  if (query.error) {
+    // What was loaded is still good, so a refresh that fails is no alarm.
+    const isStale = isPassing(query.error) && Boolean(query.items?.length ?? query.data);
     return (
-      <Notice
-        tone="danger"
-        message={errorMessage ?? errorText(query.error)}
-        action={{ label: t('retry'), onPress: () => query.refetch() }}
-      />
+      <View style={{ marginBottom: space.sm }}>
+        <Notice
+          tone={isStale ? 'neutral' : 'danger'}
+          message={errorMessage ?? (isStale ? t('stale') : errorText(query.error))}
+          action={{ label: t('retry'), onPress: () => query.refetch() }}
+        />
+      </View>
     );
-  return query.isPending ? <Skeleton heights={skeleton} /> : children;
+  }
+  return query.isPending ? <Skeleton heights={skeleton} columns={columns} /> : children;
 }
 
 /** A failed write's error, if there is one. */

@@ -25,6 +25,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import PrinterIcon from 'lucide-react-native/icons/printer';
 import SearchIcon from 'lucide-react-native/icons/search';
 import SendIcon from 'lucide-react-native/icons/send';
+import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShareIcon from 'lucide-react-native/icons/share-2';
 import ShieldIcon from 'lucide-react-native/icons/shield';
 import TrashIcon from 'lucide-react-native/icons/trash';
@@ -63,6 +64,7 @@ const icons = {
   signOut: LogOutIcon,
   mail: MailIcon,
   print: PrinterIcon,
+  settings: SettingsIcon,
   share: ShareIcon,
   shield: ShieldIcon,
   trash: TrashIcon,

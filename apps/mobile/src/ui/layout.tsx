@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { radius, space, useColors } from './theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap = 'md', style, ...rest }: Props): ReactNode {

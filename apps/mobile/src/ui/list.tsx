@@ -25,6 +25,9 @@ export function List<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={{ paddingBottom: space.sm }}>{row(item)}</View>}
       onEndReached={list.loadMore}
+      // Leaves room for a row's focus ring.
+      style={{ marginHorizontal: -space.xs }}
+      contentContainerStyle={{ paddingHorizontal: space.xs, paddingTop: 2 }}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Loading query={list} skeleton={[90, 90, 90]} errorMessage={list.error ? errorMessage : undefined}>

@@ -21,7 +21,7 @@ function Labels({ label, detail, danger }: { label: string; detail?: string; dan
 }
 
 interface MenuRowProps {
-  icon: IconName;
+  icon?: IconName;
   label: string;
   detail?: string;
   count?: number;
@@ -40,7 +40,7 @@ export function MenuRow({ icon, count = 0, busy, disabled, onPress, ...labels }:
       onPress={onPress}
       style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}
     >
-      <Icon name={icon} color={labels.danger ? 'danger' : 'muted'} />
+      {icon && <Icon name={icon} color={labels.danger ? 'danger' : 'muted'} />}
       <Labels {...labels} />
       <CountBadge count={count} />
       {busy ? <ActivityIndicator color={muted} aria-hidden /> : <Icon name="next" color="muted" />}

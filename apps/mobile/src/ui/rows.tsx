@@ -16,7 +16,8 @@ export function Rows<Item>({
   row,
 }: {
   list: PagedList<Item>;
-  empty: string;
+  /** A line of text, or a whole empty state. */
+  empty: ReactNode;
   row(item: Item): ReactNode;
 }): ReactNode {
   const t = useCommonText();
@@ -28,7 +29,14 @@ export function Rows<Item>({
   return (
     <Stack gap="sm">
       <Loading query={list} skeleton={[96]}>
-        {list.items.length === 0 && <Text color="muted">{empty}</Text>}
+        {list.items.length === 0 &&
+          (typeof empty === 'string' ? (
+            <Text size="small" color="muted">
+              {empty}
+            </Text>
+          ) : (
+            empty
+          ))}
       </Loading>
       {list.items.slice(0, count).map(row)}
       {(list.hasMore || list.items.length > count) && (

@@ -6,8 +6,9 @@ import { useOnline } from '../api';
 import { useCommonText } from '../i18n';
 import { IconButton } from './buttons';
 import { Notice } from './feedback';
+import { focusTarget, useScreenFocus } from './keyboard';
 import { Row, Stack } from './layout';
-import { Text } from './text';
+import { Heading } from './text';
 import { COLUMN_WIDTH, space, useColors } from './theme';
 
 interface Props {
@@ -49,6 +50,7 @@ export function Screen({
   const online = useOnline();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   const goBack = useLeave();
+  const screen = useScreenFocus();
   const column: ViewStyle = {
     width: '100%',
     maxWidth: width,
@@ -57,21 +59,21 @@ export function Screen({
   };
 
   return (
-    <SafeAreaView role="main" style={{ flex: 1, backgroundColor: colors.ground }}>
+    <SafeAreaView ref={screen} role="main" style={{ flex: 1, backgroundColor: colors.ground }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <Row gap="xs" style={[column, { minHeight: 60, paddingVertical: space.sm }]}>
           {!root && (
             <IconButton icon="back" label={t('back')} onPress={goBack} style={{ marginLeft: -space.sm }} />
           )}
-          <Text
-            role="heading"
-            size="heading"
+          <Heading
+            level={1}
+            ref={focusTarget}
             color={root ? 'action' : 'text'}
             numberOfLines={2}
             style={{ flex: 1 }}
           >
             {title}
-          </Text>
+          </Heading>
           <Row style={{ gap: 0, marginRight: -space.sm }}>{headerRight}</Row>
         </Row>
         {!online && (

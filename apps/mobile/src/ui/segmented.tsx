@@ -27,7 +27,7 @@ export function Segmented<Value extends string | number>({
       wrap
       role="radiogroup"
       aria-label={label}
-      style={{ gap: 0, backgroundColor: colors.sunken, borderRadius: radius.control, overflow: 'hidden' }}
+      style={{ gap: 0, backgroundColor: colors.sunken, borderRadius: radius.control }}
     >
       {options.map((option) => {
         const chosen = option.value === value;

@@ -1,12 +1,22 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../api';
 import { useCommonText } from '../i18n';
 import { Button, type ButtonProps, IconButton } from './buttons';
+import { focusTarget, neverFocused, useFocusReturn } from './keyboard';
 import { Row, Stack } from './layout';
-import { Text } from './text';
+import { Heading, Text } from './text';
 import { COLUMN_WIDTH, radius, space, useColors } from './theme';
+
+const DIALOG_WIDTH = 480;
 
 interface Props {
   title: string;
@@ -16,37 +26,60 @@ interface Props {
   children: ReactNode;
 }
 
-/** A dialog at the bottom of the screen. It is open for as long as it is rendered. */
+/** A dialog at the bottom of a phone, or in the middle of a wide screen. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const colors = useColors();
   const t = useCommonText();
   const { bottom } = useSafeAreaInsets();
+  const isWide = useWindowDimensions().width > COLUMN_WIDTH;
+  useFocusReturn();
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={{ flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim }}
+        style={{
+          flex: 1,
+          justifyContent: isWide ? 'center' : 'flex-end',
+          alignItems: 'center',
+          backgroundColor: colors.scrim,
+        }}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable
+          ref={neverFocused}
+          aria-hidden
+          accessible={false}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
         <Stack
           style={{
             width: '100%',
-            maxWidth: COLUMN_WIDTH,
-            maxHeight: '85%',
+            maxWidth: isWide ? DIALOG_WIDTH : COLUMN_WIDTH,
+            maxHeight: '90%',
             padding: space.lg,
             paddingBottom: space.lg + bottom,
             backgroundColor: colors.ground,
+            borderRadius: isWide ? radius.card : 0,
             borderTopLeftRadius: radius.card,
             borderTopRightRadius: radius.card,
           }}
         >
           <Row>
-            <Text role="heading" size="heading" style={{ flex: 1 }}>
+            <Heading ref={focusTarget} style={{ flex: 1 }}>
               {title}
-            </Text>
-            <IconButton icon="close" label={t('close')} onPress={onClose} />
+            </Heading>
+            <IconButton
+              icon="close"
+              label={t('close')}
+              onPress={onClose}
+              style={{ marginRight: -space.sm }}
+            />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: space.md }}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={{ margin: -space.xs }}
+            contentContainerStyle={{ gap: space.md, padding: space.xs }}
+          >
             {children}
           </ScrollView>
           {footer}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { type ColorName, fontSizes, useColors } from './theme';
 
@@ -6,6 +6,7 @@ interface Props extends TextProps {
   size?: keyof typeof fontSizes;
   color?: ColorName;
   bold?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ size = 'body', color = 'text', bold, style, ...rest }: Props): ReactNode {
@@ -15,17 +16,21 @@ export function Text({ size = 'body', color = 'text', bold, style, ...rest }: Pr
     <NativeText
       {...rest}
       style={[
-        { fontSize, fontWeight, lineHeight: Math.round(fontSize * 1.35), color: useColors()[color] },
+        // Without a least width, a browser lets one long word push its neighbours off the screen.
+        {
+          fontSize,
+          fontWeight,
+          lineHeight: Math.round(fontSize * 1.35),
+          color: useColors()[color],
+          minWidth: 0,
+        },
         style,
       ]}
     />
   );
 }
 
-export function Heading({ children }: { children: string }): ReactNode {
-  return (
-    <Text role="heading" aria-level={2} size="heading">
-      {children}
-    </Text>
-  );
+/** Level 1 is the screen's title. */
+export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 | 3 }): ReactNode {
+  return <Text role="heading" aria-level={level} size="heading" {...rest} />;
 }

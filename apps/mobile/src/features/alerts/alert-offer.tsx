@@ -12,7 +12,7 @@ import { useText } from './texts';
 const keyOf = ({ q, radiusKm, ...point }: GiftArea): string =>
   JSON.stringify([wordsOf(q), radiusKm, publicPoint(point)]);
 
-export function AlertOffer({ area }: { area: GiftArea }): ReactNode {
+export function AlertOffer({ area, hasResults }: { area: GiftArea; hasResults?: boolean }): ReactNode {
   const t = useText();
   const isSaved = useAlerts().items.some((alert) => keyOf(alert) === keyOf(area));
   const saving = useWrite(
@@ -30,7 +30,7 @@ export function AlertOffer({ area }: { area: GiftArea }): ReactNode {
           pill
           variant="secondary"
           icon="bell"
-          label={t(area.q ? 'offer' : 'offerAny')}
+          label={t(hasResults ? 'offerMore' : area.q ? 'offer' : 'offerAny')}
           busy={saving.isPending}
           onPress={() => saving.mutate(area)}
           style={{ alignSelf: 'center' }}

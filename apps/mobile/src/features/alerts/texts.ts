@@ -6,6 +6,11 @@ export const useText = defineTexts('alerts', {
     it: 'Avvisami quando c’è',
     de: 'Sag mir Bescheid, wenn es das gibt',
   },
+  offerMore: {
+    en: 'Tell me when there are more',
+    it: 'Avvisami se ne arrivano altri',
+    de: 'Bei neuen Treffern Bescheid geben',
+  },
   offerAny: {
     en: 'Tell me about new gifts here',
     it: 'Avvisami dei nuovi regali qui',
@@ -13,7 +18,7 @@ export const useText = defineTexts('alerts', {
   },
   saved: {
     en: 'Saved. We will tell you when a new gift fits.',
-    it: 'Salvata. Ti avviseremo quando un nuovo regalo corrisponde.',
+    it: 'Ricerca salvata. Ti avvisiamo appena arriva qualcosa.',
     de: 'Gespeichert. Wir melden uns, wenn ein neues Geschenk passt.',
   },
   tooMany: {
@@ -24,9 +29,9 @@ export const useText = defineTexts('alerts', {
   alerts: { en: 'Saved searches', it: 'Ricerche salvate', de: 'Gespeicherte Suchen' },
   none: {
     en: 'Search for something on the first screen, and ask to be told when it turns up.',
-    it: 'Cerca qualcosa nella prima schermata e chiedi di avvisarti quando arriva.',
+    it: 'Cerca qualcosa nella prima schermata e fatti avvisare quando arriva.',
     de: 'Such auf der Startseite nach etwas und lass dir Bescheid sagen, wenn es auftaucht.',
   },
-  anything: { en: 'Any gift', it: 'Qualsiasi regalo', de: 'Jedes Geschenk' },
+  anything: { en: 'Any gift', it: 'Qualsiasi regalo', de: 'Alle Geschenke' },
   remove: { en: 'Remove “{{search}}”', it: 'Elimina «{{search}}»', de: '„{{search}}“ löschen' },
 });

@@ -2,7 +2,7 @@ import { type Campaign, ENDING_SOON_DAYS } from '@free-goods/domain/campaigns';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, Row, radius, Stack, space, Tag, Text, Touchable, useColors } from '../../ui';
+import { Card, Row, radius, Stack, space, Tag, Text, Touchable, useColors } from '../../ui';
 import { Thumbnail } from '../photos';
 import { useCampaignText } from './texts';
 
@@ -40,7 +40,7 @@ export function Progress({
   return (
     <Stack gap="sm">
       <Bar label={title} percent={progress} height={space.md} />
-      <Row style={{ justifyContent: 'space-between' }}>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
         <Text bold>{`${progress}%`}</Text>
         <Tag
           label={state === 'active' ? time : t(state)}
@@ -53,7 +53,7 @@ export function Progress({
 
 export function CampaignCard({ campaign }: { campaign: Campaign }): ReactNode {
   const navigation = useNavigation();
-  const { actionSoft } = useColors();
+
   const { id, title, coverPhoto, location, progress, items } = campaign;
   const wanted = items.filter(({ quantityOpen }) => quantityOpen > 0);
   return (
@@ -63,22 +63,7 @@ export function CampaignCard({ campaign }: { campaign: Campaign }): ReactNode {
     >
       <Card>
         <Row gap="md">
-          {coverPhoto ? (
-            <Thumbnail photoKey={coverPhoto} side={COVER_SIDE} />
-          ) : (
-            <View
-              style={{
-                width: COVER_SIDE,
-                height: COVER_SIDE,
-                alignItems: 'center',
-                justifyContent: 'center',
-                borderRadius: radius.control,
-                backgroundColor: actionSoft,
-              }}
-            >
-              <Icon name="campaign" size={28} color="onActionSoft" />
-            </View>
-          )}
+          <Thumbnail photoKey={coverPhoto} side={COVER_SIDE} icon="campaign" />
           <Stack gap="xs" style={{ flex: 1 }}>
             <Text bold>{title}</Text>
             {campaign.state === 'active' && wanted.length > 0 && (

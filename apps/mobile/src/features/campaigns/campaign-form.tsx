@@ -2,7 +2,7 @@ import { type Campaign, campaignLimits, DAY_MS } from '@free-goods/domain/campai
 import type { ReactNode } from 'react';
 import { Controller, type FieldErrors, type FieldPath } from 'react-hook-form';
 import { useFieldText, useFormat } from '../../i18n';
-import { Text, TextField } from '../../ui';
+import { Heading, TextField } from '../../ui';
 import { type Draft, DraftScreen, useDraftForm } from '../forms';
 import { PhotoField } from '../photos';
 import { LocationField } from '../places';
@@ -107,9 +107,7 @@ export function CampaignForm({ draft, campaign, onSaved }: Props): ReactNode {
           />
         )}
       />
-      <Text role="heading" size="heading">
-        {t('where')}
-      </Text>
+      <Heading>{t('where')}</Heading>
       <Controller
         control={control}
         name="location"

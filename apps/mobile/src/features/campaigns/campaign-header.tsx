@@ -1,7 +1,7 @@
 import type { Campaign, Pledge } from '@free-goods/domain/campaigns';
 import type { ReactNode } from 'react';
 import { useFormat } from '../../i18n';
-import { Icon, Row, radius, Stack, space, Text, Touchable, tones, useColors } from '../../ui';
+import { Heading, Icon, Row, radius, Stack, space, Text, Touchable, tones, useColors } from '../../ui';
 import { Gallery } from '../photos';
 import { HiddenNotice } from '../safety';
 import { Progress } from './campaign-card';
@@ -55,7 +55,7 @@ export function CampaignHeader({ campaign, pledges, onQueue }: Props): ReactNode
   return (
     <Stack gap="lg">
       {campaign.hidden ? <HiddenNotice /> : coverPhoto && <Gallery photoKeys={[coverPhoto]} />}
-      <Text size="title">{title}</Text>
+      <Heading size="title">{title}</Heading>
       <Progress campaign={campaign} />
       {pledges && state === 'active' && (
         <Row wrap style={{ alignItems: 'stretch' }}>

@@ -4,7 +4,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { call, useOnline } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, Loading, Screen, Stack, space, Text } from '../../ui';
+import { Button, Heading, Loading, Screen, Stack, space } from '../../ui';
 import { UnreadButton } from '../chat';
 import { ReportButton } from '../safety';
 import { useUserId } from '../session';
@@ -47,11 +47,7 @@ function CampaignDetail({ campaign, donate }: { campaign: Campaign; donate: stri
   const draw = (row: DetailRow): ReactNode => {
     switch (row.kind) {
       case 'heading':
-        return (
-          <Text role="heading" size="heading" style={{ marginTop: space.lg }}>
-            {t(row.section)}
-          </Text>
-        );
+        return <Heading style={{ marginTop: space.lg }}>{t(row.section)}</Heading>;
       case 'pledge':
         return (
           <View style={row.isNested && { marginLeft: space.lg }}>

@@ -2,7 +2,7 @@ import { campaignLimits, type PastedNeed } from '@free-goods/domain/campaigns';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type UseFormReturn, useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useFieldText } from '../../i18n';
-import { Button, FieldError, IconButton, Input, Notice, Row, Stack, space, Text } from '../../ui';
+import { Button, FieldError, Heading, IconButton, Input, Notice, Row, Stack, space, Text } from '../../ui';
 import { blankRow, type CampaignValues, isFilled } from './campaign-subject';
 import { PasteSheet } from './paste-sheet';
 import { useCampaignText } from './texts';
@@ -96,9 +96,7 @@ export function ItemFields({ form }: { form: UseFormReturn<CampaignValues> }): R
 
   return (
     <Stack gap="sm">
-      <Text role="heading" size="heading">
-        {t('items')}
-      </Text>
+      <Heading>{t('items')}</Heading>
       {pasted && <Notice tone="action" message={t('pasted', { number: pasted.length })} />}
       <Row
         aria-hidden

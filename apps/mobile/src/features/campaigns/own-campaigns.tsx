@@ -2,7 +2,7 @@ import { campaignApi, pledgeApi } from '@free-goods/domain/campaigns';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { call, followsThreads, usePagedList } from '../../api';
-import { Rows, Text } from '../../ui';
+import { Heading, Rows } from '../../ui';
 import { CampaignCard } from './campaign-card';
 import { PledgeCard } from './pledge-card';
 import { useCampaignText } from './texts';
@@ -22,17 +22,13 @@ export function OwnCampaigns(): ReactNode {
   );
   return (
     <>
-      <Text role="heading" size="heading">
-        {t('myCampaigns')}
-      </Text>
+      <Heading>{t('myCampaigns')}</Heading>
       <Rows
         list={campaigns}
         empty={t('noCampaigns')}
         row={(campaign) => <CampaignCard key={campaign.id} campaign={campaign} />}
       />
-      <Text role="heading" size="heading">
-        {t('myPledges')}
-      </Text>
+      <Heading>{t('myPledges')}</Heading>
       <Rows
         list={pledges}
         empty={t('noPledges')}

@@ -22,7 +22,6 @@ export function OwnerBar({ id }: { id: string }): ReactNode {
       <WriteFailure error={ending.error} onRetry={end} />
       <Row wrap>
         <Button
-          pill
           variant="secondary"
           label={t('edit')}
           disabled={disabled}
@@ -30,8 +29,7 @@ export function OwnerBar({ id }: { id: string }): ReactNode {
           style={{ flexGrow: 1 }}
         />
         <Button
-          pill
-          variant="danger"
+          variant="quietDanger"
           label={t('end')}
           disabled={disabled}
           busy={ending.isPending || ending.isSuccess}

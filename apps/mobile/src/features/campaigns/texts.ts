@@ -29,14 +29,14 @@ export const useCampaignText = defineTexts('campaigns', {
   },
   goalExample: {
     en: 'Who is it for, and what will it make possible?',
-    it: 'Per chi è, e che cosa renderà possibile?',
-    de: 'Für wen ist es, und was wird damit möglich?',
+    it: 'A chi è destinata e a che cosa servirà?',
+    de: 'Für wen sammelst du, und wofür?',
   },
   cover: { en: 'Cover photo (optional)', it: 'Foto di copertina (facoltativa)', de: 'Titelbild (optional)' },
   privacy: {
     en: 'Only donors whose pledge you accept see the street.',
-    it: 'Vede la via solo chi ha un’offerta accettata da te.',
-    de: 'Die Straße sieht nur, wessen Zusage du annimmst.',
+    it: 'Chi dona vede la via solo dopo che hai accettato la sua offerta.',
+    de: 'Wer spendet, sieht die Straße erst, wenn du die Zusage annimmst.',
   },
   duration: { en: 'Duration in days', it: 'Durata in giorni', de: 'Dauer in Tagen' },
   items: { en: 'What is needed', it: 'Che cosa serve', de: 'Was gebraucht wird' },
@@ -113,12 +113,12 @@ export const useCampaignText = defineTexts('campaigns', {
   reduce: { en: 'Reduce', it: 'Riduci', de: 'Verringern' },
   onlyNeeded: {
     en: 'Only {{open}} still needed',
-    it: 'Quantità ancora necessaria: solo {{open}}',
+    it: 'Quantità che manca: solo {{open}}',
     de: 'Nur noch {{open}} nötig',
   },
   stillOpen: { en: 'Still needed: {{open}}', it: 'Ne servono ancora: {{open}}', de: 'Noch nötig: {{open}}' },
-  covered: { en: 'Covered', it: 'Coperto', de: 'Gedeckt' },
-  toAccept: { en: 'To accept', it: 'Da accettare', de: 'Anzunehmen' },
+  covered: { en: 'Covered', it: 'Al completo', de: 'Alles zugesagt' },
+  toAccept: { en: 'To accept', it: 'Da accettare', de: 'Zu bestätigen' },
   toReceive: { en: 'To receive', it: 'Da ricevere', de: 'Erwartet' },
   pledges: { en: 'Pledges', it: 'Offerte', de: 'Zusagen' },
   counted: { en: '{{label}}: {{number}}', it: '{{label}}: {{number}}', de: '{{label}}: {{number}}' },
@@ -160,7 +160,7 @@ export const useCampaignText = defineTexts('campaigns', {
   },
   matches: {
     en: 'Gifts nearby that fit',
-    it: 'Regali vicini che fanno al caso',
+    it: 'Regali adatti qui vicino',
     de: 'Passende Geschenke in der Nähe',
   },
   noMatches: {
@@ -176,7 +176,7 @@ export const useCampaignText = defineTexts('campaigns', {
   },
   needed: {
     en: '“{{title}}” in {{town}} needs this: {{item}}',
-    it: 'A «{{title}}», a {{town}}, serve questo: {{item}}',
+    it: 'La campagna «{{title}}» ({{town}}) cerca proprio questo: {{item}}',
     de: '„{{title}}“ in {{town}} sucht das: {{item}}',
   },
   pledgeInstead: { en: 'Pledge it', it: 'Offrilo', de: 'Spenden' },

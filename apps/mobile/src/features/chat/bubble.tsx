@@ -14,7 +14,8 @@ export function Bubble({ text, note, own }: { text: string; note: string; own: b
         paddingVertical: space.sm,
         borderRadius: radius.card,
         borderWidth: 1,
-        borderColor: colors.line,
+        [own ? 'borderBottomRightRadius' : 'borderBottomLeftRadius']: space.xs,
+        borderColor: own ? colors.actionSoft : colors.line,
         backgroundColor: own ? colors.actionSoft : colors.card,
       }}
     >

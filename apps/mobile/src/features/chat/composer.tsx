@@ -25,7 +25,7 @@ export function Composer({ threadId, draft }: { threadId: string; draft?: Stored
   const fieldText = useFieldText();
   const chat = use(ChatContext);
   const online = useOnline();
-  const { actionSoft } = useColors();
+  const { action } = useColors();
   // Undefined until the draft has been read, so that it is not overwritten first.
   const [typed, setText] = useState<string>();
   const text = typed ?? '';
@@ -90,7 +90,8 @@ export function Composer({ threadId, draft }: { threadId: string; draft?: Stored
           label={t('send')}
           disabled={!input || !online}
           onPress={send}
-          style={{ backgroundColor: actionSoft }}
+          color="onAction"
+          style={{ backgroundColor: action }}
         />
       </Row>
     </>

@@ -3,7 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, use } from 'react';
 import { followsThreads, usePagedList } from '../../api';
 import { useFormat } from '../../i18n';
-import { Card, CountBadge, Icon, List, Row, Screen, Stack, Text, Touchable } from '../../ui';
+import { Card, CountBadge, List, Row, Screen, Stack, Text, Touchable } from '../../ui';
 import { useUnread } from '../badges';
 import { Thumbnail } from '../photos';
 import { ChatContext, LIST_POLL_MS } from './chat-service';
@@ -27,13 +27,7 @@ function ThreadRow({
       onPress={() => navigation.navigate('Thread', { id })}
     >
       <Card style={{ flexDirection: 'row', alignItems: 'center' }}>
-        {subject.photo ? (
-          <Thumbnail photoKey={subject.photo} side={64} />
-        ) : (
-          <Stack style={{ width: 64, alignItems: 'center' }}>
-            <Icon name={kind === 'pledge' ? 'campaign' : 'message'} size={32} color="action" />
-          </Stack>
-        )}
+        <Thumbnail photoKey={subject.photo} side={64} icon={kind === 'pledge' ? 'campaign' : 'message'} />
         <Stack style={{ flex: 1, gap: 0 }}>
           <Row>
             <Text bold numberOfLines={1} style={{ flex: 1 }}>

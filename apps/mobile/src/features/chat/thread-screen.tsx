@@ -5,15 +5,14 @@ import { type ComponentType, type ReactNode, use, useMemo } from 'react';
 import { followsThreads, isPassing } from '../../api';
 import { useFormat } from '../../i18n';
 import { Loading, Screen, Text } from '../../ui';
-import { PushOffer } from '../notifications';
 import { ReportButton } from '../safety';
 import { storedFor, useUserId } from '../session';
 import { ChatContext } from './chat-service';
 import { Composer } from './composer';
 import { Conversation } from './conversation';
-import { PickupCard } from './pickup-card';
 import { QuickReplies } from './quick-replies';
 import { useText } from './texts';
+import { ThreadHead } from './thread-head';
 import { UnreadButton } from './unread-button';
 
 /** Time alone changes what a thread offers: a proposal passes, or a taker has been quiet for long. */
@@ -68,8 +67,9 @@ export function ThreadScreen({ id, SubjectCard }: Props): ReactNode {
   );
   return (
     <Screen fixed title={format.name(thread.other)} headerRight={links} footer={footer}>
-      <SubjectCard thread={thread} />
-      {thread.pickup ? <PickupCard thread={thread} pickup={thread.pickup} /> : <PushOffer />}
+      <ThreadHead thread={thread}>
+        <SubjectCard thread={thread} />
+      </ThreadHead>
       <Conversation thread={thread} />
     </Screen>
   );

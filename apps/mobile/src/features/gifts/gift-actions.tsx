@@ -21,20 +21,19 @@ const variants = {
   give: 'primary',
   collect: 'primary',
   message: 'secondary',
-  edit: 'plain',
+  edit: 'secondary',
   cancel: 'plain',
-  withdraw: 'danger',
+  withdraw: 'quietDanger',
 } as const;
-const order = Object.keys(variants) as GiftAction[];
 
-/** The buttons for what the server allows this viewer, out of `only` if that is given. */
+/** The buttons for what the server allows this viewer, out of `only`. */
 export function GiftActions({
   gift,
-  only = order,
+  only,
   compact,
 }: {
   gift: Gift;
-  only?: GiftAction[];
+  only: GiftAction[];
   compact?: boolean;
 }): ReactNode {
   const t = useGiftText();

@@ -14,7 +14,9 @@ import { useGiftText } from './texts';
 
 export const GRID_WIDTH = 1100;
 const CARD_WIDTH = 210;
-const GIVE_BUTTON_CLEARANCE = 96;
+const GIVE_BUTTON_CLEARANCE = 112;
+/** Past this scale, half a phone's width holds less than a word. */
+const LARGE_TEXT = 1.5;
 
 function GiftCard({ gift }: { gift: Gift }): ReactNode {
   const t = useGiftText();
@@ -34,7 +36,7 @@ function GiftCard({ gift }: { gift: Gift }): ReactNode {
           <Text size="small" bold numberOfLines={2}>
             {gift.description}
           </Text>
-          <Text size="caption" color="muted">
+          <Text size="caption" color="muted" numberOfLines={2}>
             {where}
           </Text>
           <Row wrap gap="xs">
@@ -50,11 +52,17 @@ function GiftCard({ gift }: { gift: Gift }): ReactNode {
   );
 }
 
+function useColumns(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.floor(Math.min(width, GRID_WIDTH) / (CARD_WIDTH * fontScale));
+  return Math.max(fontScale > LARGE_TEXT ? 1 : 2, fitting);
+}
+
 export function GiftGrid({ area }: { area: GiftArea }): ReactNode {
   const t = useGiftText();
   const gifts = useNearbyGifts(area);
   const pull = useMutation({ mutationFn: () => gifts.refetch() });
-  const columns = Math.max(2, Math.floor(Math.min(useWindowDimensions().width, GRID_WIDTH) / CARD_WIDTH));
+  const columns = useColumns();
   return (
     <View style={{ flex: 1, marginHorizontal: -space.xs }}>
       <FlashList
@@ -69,12 +77,16 @@ export function GiftGrid({ area }: { area: GiftArea }): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: GIVE_BUTTON_CLEARANCE }}
         ListHeaderComponent={
-          <Loading query={gifts} skeleton={[240, 240]}>
-            {gifts.items.length === 0 && (
-              <EmptyState message={area.q ? t('noMatch', { search: area.q }) : t('empty')} />
-            )}
-            {(area.q !== '' || gifts.items.length === 0) && <AlertOffer area={area} />}
-          </Loading>
+          <View style={{ marginHorizontal: space.xs }}>
+            <Loading query={gifts} skeleton={[272, 272, 272]} columns={columns}>
+              {gifts.items.length === 0 && (
+                <EmptyState message={area.q ? t('noMatch', { search: area.q }) : t('empty')} />
+              )}
+              {(area.q !== '' || gifts.items.length === 0) && (
+                <AlertOffer area={area} hasResults={gifts.items.length > 0} />
+              )}
+            </Loading>
+          </View>
         }
       />
     </View>

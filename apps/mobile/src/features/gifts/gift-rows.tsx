@@ -51,7 +51,7 @@ export function GiftSummary({ gift, onOpen }: { gift: Gift; onOpen?(): void }): 
       <Row gap="md">
         <Thumbnail photoKey={gift.photos[0]} side={64} />
         <Stack gap="xs" style={{ flex: 1 }}>
-          <Text bold size="small" numberOfLines={1}>
+          <Text bold size="small" numberOfLines={2}>
             {gift.description}
           </Text>
           <Text size="small" color="muted" numberOfLines={2}>

@@ -71,10 +71,14 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
   const gift = query.data;
   const online = useOnline();
   const isOwn = gift?.ownerId === useUserId();
+  const canOfferAgain = isOwn && gift?.state === 'withdrawn' && !gift.hidden;
   const isFresh = isOwn && route.params.justPublished && gift?.state === 'available';
+  // The bar holds the next step. What is rarely wanted stands at the end of the page.
+  const isIdle = gift?.state === 'available';
+  const isOver = gift?.state !== 'reserved' || !gift.taker;
   const footer = gift && (
     <>
-      <GiftStatus gift={gift} />
+      {isOver && <GiftStatus gift={gift} />}
       <GiftPrompts gift={gift} />
       {isFresh && (
         <Button
@@ -84,14 +88,18 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
           onPress={() => navigation.replace('NewGift')}
         />
       )}
-      {isOwn && gift.state === 'withdrawn' && !gift.hidden && (
+      {canOfferAgain && (
         <Button
           label={t('offerAgain')}
           disabled={!online}
           onPress={() => navigation.replace('NewGift', { again: gift.id })}
         />
       )}
-      <GiftActions key={gift.id} gift={gift} />
+      <GiftActions
+        key={gift.id}
+        gift={gift}
+        only={isIdle ? ['reserve', 'edit', 'withdraw'] : ['give', 'collect', 'message']}
+      />
     </>
   );
   const links = (
@@ -110,6 +118,7 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
         <>
           {isFresh && <Notice tone="action" message={t('published')} />}
           {isFresh && <PushOffer />}
+          {!isOver && <GiftStatus gift={gift} />}
           {gift.hidden ? <HiddenNotice /> : <Gallery photoKeys={gift.photos} />}
           <Row wrap>
             <StateTag state={gift.state} />
@@ -119,6 +128,7 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
             {gift.description}
           </Text>
           <Facts gift={gift} />
+          {!isIdle && <GiftActions key={gift.id} gift={gift} only={['edit', 'cancel', 'withdraw']} />}
         </>
       )}
     </Screen>

@@ -22,7 +22,7 @@ export const HomeFilters = observer(function HomeFilters(): ReactNode {
         maxLength={giftLimits.search.max}
         onChangeText={(text) => browse.set({ typed: text })}
       />
-      <Row>
+      <Row gap="xs">
         <Button
           pill
           variant="plain"

@@ -4,7 +4,20 @@ import { ScrollView } from 'react-native';
 import { useOnline } from '../../api';
 import { useCommonText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button, IconButton, Notice, radius, Screen, Skeleton, space, Text, useSettled } from '../../ui';
+import {
+  Button,
+  Heading,
+  IconButton,
+  Illustration,
+  Notice,
+  radius,
+  Screen,
+  Skeleton,
+  space,
+  Text,
+  useColors,
+  useSettled,
+} from '../../ui';
 import { BadgeButton } from '../badges';
 import { UnreadButton } from '../chat';
 import { NotificationsButton } from '../notifications';
@@ -22,6 +35,7 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
   const common = useCommonText();
   const place = usePlace();
   const browse = useBrowse();
+  const { scrim } = useColors();
   const online = useOnline();
   const q = useSettled(browse.typed.trim());
   const area = place.point && browse.chosenRadiusKm && { ...place.point, radiusKm: browse.radiusKm, q };
@@ -47,13 +61,14 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
           {browse.view === 'map' ? <GiftMap area={area} /> : <GiftGrid area={area} />}
         </>
       ) : place.locating || place.point ? (
-        <Skeleton heights={[48, 44, 240, 240]} />
+        <Skeleton heights={[48, 44]} />
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ gap: space.md, paddingBottom: 2 * GIVE_BUTTON_HEIGHT }}
         >
-          <Text size="title">{t('whereTitle')}</Text>
+          <Illustration />
+          <Heading>{t('whereTitle')}</Heading>
           <Text color="muted">{t('whereHint')}</Text>
           <PlacePicker />
         </ScrollView>
@@ -70,6 +85,7 @@ export const HomeScreen = observer(function HomeScreen({ navigation }: ScreenPro
           right: space.xl,
           minHeight: GIVE_BUTTON_HEIGHT,
           paddingHorizontal: space.xl,
+          boxShadow: `0 4px 12px -4px ${scrim}`,
         }}
       />
     </Screen>

@@ -75,7 +75,7 @@ export const useGiftText = defineTexts('gifts', {
   available: { en: 'Available', it: 'Disponibile', de: 'Verfügbar' },
   reserved: { en: 'Reserved', it: 'Prenotato', de: 'Reserviert' },
   given: { en: 'Given', it: 'Regalato', de: 'Verschenkt' },
-  withdrawn: { en: 'Withdrawn', it: 'Tolto', de: 'Zurückgezogen' },
+  withdrawn: { en: 'Withdrawn', it: 'Rimosso da te', de: 'Zurückgezogen' },
   reserve: { en: 'Reserve', it: 'Prenota', de: 'Reservieren' },
   message: { en: 'Message', it: 'Scrivi', de: 'Nachricht' },
   edit: { en: 'Edit', it: 'Modifica', de: 'Bearbeiten' },
@@ -86,7 +86,7 @@ export const useGiftText = defineTexts('gifts', {
   collectQuestion: { en: 'Have you collected it?', it: 'L’hai ritirato?', de: 'Hast du es abgeholt?' },
   collectConsequence: {
     en: 'The giver is asked to mark it as given.',
-    it: 'Chiederemo a chi lo offre di segnarlo come regalato.',
+    it: 'Chiederemo a chi lo regala di segnarlo come regalato.',
     de: 'Wir bitten dein Gegenüber, es als verschenkt zu markieren.',
   },
   cancelQuestion: {
@@ -99,7 +99,7 @@ export const useGiftText = defineTexts('gifts', {
     it: 'Il regalo torna disponibile per tutti.',
     de: 'Das Geschenk ist dann wieder für alle zu haben.',
   },
-  giveQuestion: { en: 'Has it been handed over?', it: 'È stato consegnato?', de: 'Ist es übergeben?' },
+  giveQuestion: { en: 'Has it been handed over?', it: 'È stato consegnato?', de: 'Hast du es übergeben?' },
   giveConsequence: {
     en: "This closes the gift and can't be undone.",
     it: 'Il regalo viene chiuso e non si può tornare indietro.',

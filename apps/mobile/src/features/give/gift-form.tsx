@@ -4,7 +4,7 @@ import { type ReactNode, useRef } from 'react';
 import { type Control, Controller, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { useFieldText } from '../../i18n';
-import { Segmented, Stack, Text, TextField } from '../../ui';
+import { Heading, Segmented, Stack, Text, TextField } from '../../ui';
 import { NeedHint } from '../campaigns';
 import { type Draft, DraftScreen, useDraftForm } from '../forms';
 import { useGiftText } from '../gifts';
@@ -104,9 +104,7 @@ export function GiftForm({ draft, gift, isEdit, onSaved }: Props): ReactNode {
           )}
         />
       </Stack>
-      <Text role="heading" size="heading">
-        {t('where')}
-      </Text>
+      <Heading>{t('where')}</Heading>
       <Controller
         control={control}
         name="location"

@@ -66,7 +66,8 @@ export function ReportCard({
           <WriteButton
             key={action}
             pill
-            variant={action === 'dismiss' ? 'plain' : 'danger'}
+            variant={action === 'dismiss' ? 'secondary' : 'quietDanger'}
+            style={{ flexGrow: 1 }}
             label={t(action)}
             onPress={() => onDecide(action)}
           />

@@ -7,12 +7,12 @@ export const useModerationText = defineTexts('moderation', {
   emptyQueue: {
     en: 'No report is waiting.',
     it: 'Nessuna segnalazione in attesa.',
-    de: 'Keine Meldung wartet.',
+    de: 'Keine offenen Meldungen.',
   },
   emptyLog: {
     en: 'Nothing has been decided yet.',
     it: 'Non è ancora stato deciso nulla.',
-    de: 'Noch wurde nichts entschieden.',
+    de: 'Noch keine Entscheidungen.',
   },
   author: {
     en: 'By {{name}} · earlier sanctions: {{number}}',

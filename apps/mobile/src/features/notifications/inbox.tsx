@@ -8,7 +8,7 @@ import { useIsFocused, useLinkTo, useNavigation } from '@react-navigation/native
 import { type ReactNode, useEffect, useState } from 'react';
 import { call, refresh, useInFront, useOnline, usePagedList } from '../../api';
 import { useFormat, useLanguage } from '../../i18n';
-import { Card, Icon, List, Screen, Stack, Tag, Text, Touchable } from '../../ui';
+import { Card, List, Screen, Stack, Tag, Text, Touchable } from '../../ui';
 import { BadgeButton, useUnread } from '../badges';
 import { Thumbnail } from '../photos';
 import { useText } from './texts';
@@ -32,13 +32,7 @@ function NotificationRow({ notification, isNew }: { notification: Notification; 
       onPress={() => linkTo(`/app/${screenOf(kind, refId)}`)}
     >
       <Card style={{ flexDirection: 'row', alignItems: 'center' }}>
-        {photo ? (
-          <Thumbnail photoKey={photo} side={PHOTO_SIDE} />
-        ) : (
-          <Stack style={{ width: PHOTO_SIDE, alignItems: 'center' }}>
-            <Icon name={kind === 'decision' ? 'shield' : 'bell'} size={24} color="action" />
-          </Stack>
-        )}
+        <Thumbnail photoKey={photo} side={PHOTO_SIDE} icon={kind === 'decision' ? 'shield' : 'bell'} />
         <Stack style={{ flex: 1, gap: 0 }}>
           <Text size="small" bold={isNew}>
             {text}

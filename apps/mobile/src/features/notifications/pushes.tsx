@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { call, refresh, useOnline } from '../../api';
 import { useCommonText } from '../../i18n';
 import { type PushPermission, push } from '../../platform/push';
-import { IconButton, Notice, Row, Stack } from '../../ui';
+import { Button, IconButton, Notice, Row, space } from '../../ui';
 import { storedFor, useUserId } from '../session';
 import { useText } from './texts';
 
@@ -59,24 +59,15 @@ export function PushOffer(): ReactNode {
   if (asking.isError) return <Notice tone="neutral" message={t('pushFailed')} />;
   if (permission !== 'askable' || !wanted.data || !online) return null;
   return (
-    <Row style={{ gap: 0 }}>
-      <Stack style={{ flex: 1 }}>
-        <Notice
-          tone="action"
-          message={t('offer')}
-          action={{
-            label: t('allow'),
-            variant: 'primary',
-            busy: asking.isPending,
-            onPress: () => asking.mutate(),
-          }}
+    <Notice tone="action" message={t('offer')}>
+      <Row style={{ gap: 0, margin: -space.xs }}>
+        <Button pill label={t('allow')} busy={asking.isPending} onPress={() => asking.mutate()} />
+        <IconButton
+          icon="close"
+          label={common('notNow')}
+          onPress={() => declined.write(true).then(() => wanted.refetch())}
         />
-      </Stack>
-      <IconButton
-        icon="close"
-        label={common('notNow')}
-        onPress={() => declined.write(true).then(() => wanted.refetch())}
-      />
-    </Row>
+      </Row>
+    </Notice>
   );
 }

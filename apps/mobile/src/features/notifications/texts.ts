@@ -10,10 +10,10 @@ export const useText = defineTexts('notifications', {
   new: { en: 'New', it: 'Nuova', de: 'Neu' },
   offer: {
     en: 'Hear about it even when the app is closed?',
-    it: 'Vuoi saperlo anche ad app chiusa?',
-    de: 'Auch bei geschlossener App Bescheid wissen?',
+    it: 'Ti avvisiamo anche ad app chiusa?',
+    de: 'Sollen wir dich benachrichtigen?',
   },
-  allow: { en: 'Notify me', it: 'Avvisami', de: 'Ja, gern' },
+  allow: { en: 'Notify me', it: 'Sì, grazie', de: 'Ja, gern' },
   push: { en: 'Push notifications', it: 'Notifiche push', de: 'Push-Mitteilungen' },
   refused: {
     en: "They are switched off in this device's settings.",
@@ -32,7 +32,7 @@ export const useText = defineTexts('notifications', {
   },
   mail: {
     en: 'E-mail for what I have not read',
-    it: 'E-mail per ciò che non ho letto',
+    it: 'E-mail per le novità non lette',
     de: 'E-Mail bei Ungelesenem',
   },
   unconfirmed: {

@@ -51,7 +51,7 @@ export function Gallery({ photoKeys }: { photoKeys: string[] }): ReactNode {
         ))}
       </ScrollView>
       {enlarged && (
-        <Modal animationType="fade" onRequestClose={() => setEnlarged(undefined)}>
+        <Modal animationType="fade" aria-label={t('photo')} onRequestClose={() => setEnlarged(undefined)}>
           <Image
             alt=""
             source={photoUrl(enlarged, 'full')}

@@ -42,6 +42,13 @@ interface Props {
   sending: boolean;
 }
 
+const sourceTile = {
+  flexDirection: 'column',
+  flexBasis: 120,
+  minHeight: 104,
+  paddingHorizontal: space.xs,
+} as const;
+
 export const ADDING_PHOTOS = ['adding photos'];
 
 export function PhotoField({ label, max, photos, onChange, missing, sending }: Props): ReactNode {
@@ -92,6 +99,8 @@ export function PhotoField({ label, max, photos, onChange, missing, sending }: P
     AccessibilityInfo.announceForAccessibility(news);
   };
 
+  // Until there is a photo, the ways to one take its place.
+  const source = [{ flexGrow: 1 }, total === 0 && sourceTile];
   const shownProblem = problem ?? (missing ? 'noPhoto' : undefined);
   return (
     <Stack gap="sm">
@@ -122,14 +131,14 @@ export function PhotoField({ label, max, photos, onChange, missing, sending }: P
         </Text>
       )}
       {room > 0 && (
-        <Row wrap>
+        <Row wrap style={{ alignItems: 'stretch' }}>
           <Button
             variant="secondary"
             icon="camera"
             label={t('camera')}
             disabled={sending || adding.isPending}
             onPress={() => takePhoto().then(receive)}
-            style={{ flexGrow: 1 }}
+            style={source}
           />
           <Button
             variant="secondary"
@@ -138,7 +147,7 @@ export function PhotoField({ label, max, photos, onChange, missing, sending }: P
             disabled={sending}
             busy={adding.isPending}
             onPress={() => choosePhotos(room).then(receive)}
-            style={{ flexGrow: 1 }}
+            style={source}
           />
         </Row>
       )}

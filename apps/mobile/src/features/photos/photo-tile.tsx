@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { type ReactNode, type Ref, useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { photoUrl } from '../../api';
 import { photoFiles } from '../../platform/photo-files';
 import { Icon, type IconName, radius, space, Tag, TOUCH_TARGET, useColors } from '../../ui';
@@ -58,7 +58,7 @@ export function PhotoTile({
   onRemove,
 }: Props): ReactNode {
   const t = useText();
-  const { sunken } = useColors();
+  const { sunken, scrim, action } = useColors();
   const preview = useQuery({
     queryKey: ['preview', file ?? key],
     queryFn: () => (file ? photoFiles.previewUri(file) : photoUrl(key, 'thumb')),
@@ -82,6 +82,11 @@ export function PhotoTile({
   return (
     <View style={[styles.tile, { backgroundColor: sunken }]}>
       <Image alt="" source={preview.data} style={styles.photo} />
+      {sending && !key && (
+        <View aria-hidden style={[styles.veil, { backgroundColor: scrim }]}>
+          <ActivityIndicator size="large" color={action} />
+        </View>
+      )}
       {isCover && (
         <View style={[styles.tag, { top: space.sm }]}>
           <Tag tone="action" label={t('cover')} />
@@ -129,6 +134,7 @@ export function PhotoTile({
 const styles = StyleSheet.create({
   tile: { aspectRatio: 4 / 3, borderRadius: radius.control },
   photo: { flex: 1, borderRadius: radius.control },
+  veil: { position: 'absolute', inset: 0, justifyContent: 'center', borderRadius: radius.control },
   tag: { position: 'absolute', left: space.sm, right: space.sm },
   target: {
     position: 'absolute',

@@ -6,6 +6,7 @@ export const useText = defineTexts('photos', {
     it: 'Ingrandisci la foto {{number}} di {{total}}',
     de: 'Foto {{number}} von {{total}} vergrößern',
   },
+  photo: { en: 'Photo', it: 'Foto', de: 'Foto' },
   library: { en: 'Choose photos', it: 'Scegli foto', de: 'Fotos wählen' },
   camera: { en: 'Take photo', it: 'Scatta foto', de: 'Foto machen' },
   remove: {
@@ -16,12 +17,12 @@ export const useText = defineTexts('photos', {
   cover: { en: 'Cover', it: 'Copertina', de: 'Titelbild' },
   earlier: {
     en: 'Move photo {{number}} earlier',
-    it: 'Sposta prima la foto {{number}}',
+    it: 'Sposta indietro la foto {{number}}',
     de: 'Foto {{number}} nach vorn schieben',
   },
   later: {
     en: 'Move photo {{number}} later',
-    it: 'Sposta dopo la foto {{number}}',
+    it: 'Sposta avanti la foto {{number}}',
     de: 'Foto {{number}} nach hinten schieben',
   },
   order: {
@@ -45,7 +46,7 @@ export const useText = defineTexts('photos', {
   tooMany: {
     en: 'The limit is {{max}}, so the others were left out.',
     it: 'Il limite è {{max}}: le altre sono state escluse.',
-    de: 'Das Limit ist {{max}}, die übrigen wurden weggelassen.',
+    de: 'Mehr als {{max}} gehen nicht, die übrigen fehlen deshalb.',
   },
   noCamera: {
     en: "The camera isn't available. Choose a photo instead.",

@@ -1,28 +1,34 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { photoUrl } from '../../api';
-import { radius, useColors } from '../../ui';
+import { Icon, type IconName, radius, useColors } from '../../ui';
 
 /** A square that keeps its place while the photo loads. Without a `side` it fills the width. */
 export function Thumbnail({
   photoKey,
   side,
+  icon,
 }: {
   photoKey: string | null | undefined;
   side?: number;
+  /** Stands in where there is no photo. */
+  icon?: IconName;
 }): ReactNode {
-  const { sunken } = useColors();
+  const { sunken, actionSoft } = useColors();
+  const square = { width: side ?? '100%', aspectRatio: 1, borderRadius: side ? radius.control : 0 } as const;
+  if (!photoKey && icon)
+    return (
+      <View style={[square, { alignItems: 'center', justifyContent: 'center', backgroundColor: actionSoft }]}>
+        <Icon name={icon} size={24} color="onActionSoft" />
+      </View>
+    );
   return (
     <Image
       alt=""
       source={photoKey ? photoUrl(photoKey, 'thumb') : null}
       recyclingKey={photoKey}
-      style={{
-        width: side ?? '100%',
-        aspectRatio: 1,
-        borderRadius: side ? radius.control : 0,
-        backgroundColor: sunken,
-      }}
+      style={[square, { backgroundColor: sunken }]}
     />
   );
 }

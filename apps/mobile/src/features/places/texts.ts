@@ -24,7 +24,7 @@ export const useText = defineTexts('places', {
   street: { en: 'Street', it: 'Via', de: 'Straße' },
   houseNumber: { en: 'House number', it: 'Numero civico', de: 'Hausnummer' },
   optional: { en: 'Optional', it: 'Facoltativo', de: 'Optional' },
-  pin: { en: 'Pin', it: 'Segnaposto', de: 'Nadel' },
+  pin: { en: 'Pin', it: 'Segnaposto', de: 'Stecknadel' },
   movePin: {
     en: 'Drag the pin, or tap the map, to correct the place.',
     it: 'Trascina il segnaposto o tocca la mappa per correggere il luogo.',

@@ -2,7 +2,7 @@ import { type Gift, type GiftState, giftApi } from '@free-goods/domain/gifts';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { call, followsThreads, type PagedList, usePagedList } from '../../api';
-import { Loading, Stack, Text } from '../../ui';
+import { Heading, Loading, Stack, Text } from '../../ui';
 import { GiftRows, useGiftText } from '../gifts';
 import { useText } from './texts';
 
@@ -26,14 +26,12 @@ export function OwnGifts(): ReactNode {
   const unsettled = groups.find(([, list]) => list.items.length === 0 && (list.isPending || list.error))?.[1];
   return (
     <Stack>
-      <Text role="heading" size="heading">
-        {t('gifts')}
-      </Text>
+      <Heading>{t('gifts')}</Heading>
       {filled.map(([state, list]) => (
         <Stack key={state} gap="sm">
-          <Text role="heading" size="small" bold color="muted">
+          <Heading level={3} size="small" bold color="muted">
             {giftText(state)}
-          </Text>
+          </Heading>
           <GiftRows list={list} empty={t('noGifts')} />
         </Stack>
       ))}
@@ -50,9 +48,7 @@ export function OwnReservations(): ReactNode {
   const t = useText();
   return (
     <Stack>
-      <Text role="heading" size="heading">
-        {t('reservations')}
-      </Text>
+      <Heading>{t('reservations')}</Heading>
       <GiftRows list={useOwnList('myReservations', 'reserved')} empty={t('noReservations')} />
     </Stack>
   );

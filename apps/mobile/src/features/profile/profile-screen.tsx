@@ -2,12 +2,25 @@ import type { Language, User } from '@free-goods/domain/accounts';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { useOnline } from '../../api';
 import { useRecordText } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
-import { Card, Failure, Heading, MenuRow, Row, radius, Screen, Stack, Text, useColors } from '../../ui';
+import {
+  Card,
+  Failure,
+  Heading,
+  IconButton,
+  MenuRow,
+  Row,
+  radius,
+  Screen,
+  Stack,
+  space,
+  Text,
+  useColors,
+} from '../../ui';
 import { SavedSearches } from '../alerts';
 import { useUnread } from '../badges';
 import { OwnCampaigns } from '../campaigns';
@@ -67,39 +80,56 @@ export const ProfileScreen = observer(function ProfileScreen({
   const moderationText = useModerationText();
   const { reports } = useUnread();
   useQuery({ queryKey: ['me'], queryFn: () => session.reload(), subscribed: useIsFocused() });
+  const scroll = useRef<ScrollView>(null);
+  const [top, settings] = [useRef<View>(null), useRef<View>(null)];
   const { user } = session;
   if (!user) return null;
+  // Measured at the tap, because the lists above grow as they load.
+  const showSettings = (): void =>
+    void (
+      top.current && settings.current?.measureLayout(top.current, (_, y) => scroll.current?.scrollTo({ y }))
+    );
+  const links = (
+    <>
+      <IconButton icon="settings" label={t('settings')} onPress={showSettings} />
+      <UnreadButton />
+    </>
+  );
   return (
-    <Screen title={t('profile')} headerRight={<UnreadButton />}>
-      <Identity user={user} />
-      {user.role === 'moderator' && (
-        <Card>
-          <MenuRow
-            icon="shield"
-            label={moderationText('moderation')}
-            count={reports}
-            onPress={() => navigation.navigate('Moderation')}
-          />
-        </Card>
-      )}
-      <OwnReservations />
-      <OwnGifts />
-      <OwnCampaigns />
-      <SavedSearches />
-      <NotificationSwitches user={user} />
-      <BlockedPeople />
-      <Stack>
-        <Heading>{t('account')}</Heading>
-        <AccountDetails user={user} />
-        <Card gap="xs">
-          <MenuRow icon="document" label={t('legal')} onPress={() => navigation.navigate('Legal')} />
-          <MenuRow
-            icon="shield"
-            label={safetyText('decisions')}
-            onPress={() => navigation.navigate('Decisions')}
-          />
-        </Card>
-        <DataRights />
+    <Screen title={t('profile')} headerRight={links} scrollRef={scroll}>
+      <Stack ref={top} gap="lg" collapsable={false}>
+        <Identity user={user} />
+        {user.role === 'moderator' && (
+          <Card style={{ paddingVertical: space.xs }}>
+            <MenuRow
+              icon="shield"
+              label={moderationText('moderation')}
+              count={reports}
+              onPress={() => navigation.navigate('Moderation')}
+            />
+          </Card>
+        )}
+        <OwnReservations />
+        <OwnGifts />
+        <OwnCampaigns />
+        <SavedSearches />
+        <View ref={settings} collapsable={false}>
+          <NotificationSwitches user={user} />
+        </View>
+        <BlockedPeople />
+        <Stack>
+          <Heading>{t('account')}</Heading>
+          <AccountDetails user={user} />
+          <Card gap="xs">
+            <MenuRow icon="document" label={t('legal')} onPress={() => navigation.navigate('Legal')} />
+            <MenuRow
+              icon="shield"
+              label={safetyText('decisions')}
+              onPress={() => navigation.navigate('Decisions')}
+            />
+          </Card>
+          <DataRights />
+        </Stack>
       </Stack>
     </Screen>
   );

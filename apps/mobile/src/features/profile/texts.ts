@@ -6,8 +6,8 @@ export const useText = defineTexts('profile', {
   reservations: { en: 'My reservations', it: 'Le mie prenotazioni', de: 'Meine Reservierungen' },
   noGifts: {
     en: 'Nothing here. Tap Give on the first screen to offer something.',
-    it: 'Qui non c’è nulla. Tocca Regala nella prima schermata per offrire qualcosa.',
-    de: 'Hier ist nichts. Tipp auf der Startseite auf Verschenken, um etwas anzubieten.',
+    it: 'Ancora nulla. Tocca Regala nella prima schermata per offrire qualcosa.',
+    de: 'Noch nichts. Tipp auf der Startseite auf Verschenken, um etwas anzubieten.',
   },
   noReservations: {
     en: 'You hold no reservations. Open a gift nearby to reserve it.',
@@ -21,6 +21,7 @@ export const useText = defineTexts('profile', {
     it: 'Le bozze su questo dispositivo vengono eliminate.',
     de: 'Entwürfe auf diesem Gerät werden gelöscht.',
   },
+  settings: { en: 'Settings', it: 'Impostazioni', de: 'Einstellungen' },
   account: { en: 'Account', it: 'Account', de: 'Konto' },
   changeName: { en: 'Change display name', it: 'Cambia nome visibile', de: 'Anzeigenamen ändern' },
   changeEmail: { en: 'Change e-mail', it: 'Cambia e-mail', de: 'E-Mail ändern' },

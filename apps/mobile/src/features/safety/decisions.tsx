@@ -3,7 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { call, usePagedList } from '../../api';
 import { useFormat } from '../../i18n';
-import { Card, Link, Notice, Row, Rows, Screen, Tag, Text } from '../../ui';
+import { Card, EmptyState, Link, Notice, Row, Rows, Screen, Tag, Text } from '../../ui';
 import { useSafetyText } from './texts';
 
 export function DecisionCard({
@@ -52,7 +52,7 @@ export function OwnDecisions(): ReactNode {
     <>
       <Rows
         list={list}
-        empty={t('noDecisions')}
+        empty={<EmptyState message={t('noDecisions')} />}
         row={(decision) => <DecisionCard key={decision.id} decision={decision} />}
       />
       {list.items.length > 0 && <Link label={t('object')} onPress={() => navigation.navigate('Legal')} />}

@@ -8,8 +8,19 @@ import {
 } from '@free-goods/domain/safety';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { call, queryClient, refresh, useWrite } from '../../api';
-import { Failure, IconButton, Notice, Sheet, Text, TextField, WriteButton } from '../../ui';
+import { call, queryClient, refresh, useOnline, useWrite } from '../../api';
+import {
+  Card,
+  Failure,
+  IconButton,
+  MenuRow,
+  Notice,
+  Sheet,
+  space,
+  Text,
+  TextField,
+  WriteButton,
+} from '../../ui';
 import { useSafetyText } from './texts';
 
 interface Subject {
@@ -56,6 +67,7 @@ function BlockSheet({
 /** A tap on a reason sends the report. */
 export function ReportSheet({ kind, refId, author, onClose }: Subject & { onClose(): void }): ReactNode {
   const t = useSafetyText();
+  const online = useOnline();
   const [note, setNote] = useState('');
   const [blocks, setBlocks] = useState(false);
   const report = useWrite((reason: ReportReason) =>
@@ -78,21 +90,23 @@ export function ReportSheet({ kind, refId, author, onClose }: Subject & { onClos
           <Text size="small" bold>
             {t('why')}
           </Text>
-          {reportReasons.map((reason) => (
-            <WriteButton
-              key={reason}
-              variant="plain"
-              label={t(reason)}
-              busy={report.isPending && report.variables === reason}
-              onPress={() => report.mutate(reason)}
-            />
-          ))}
+          <Card style={{ gap: 0, paddingVertical: space.xs }}>
+            {reportReasons.map((reason) => (
+              <MenuRow
+                key={reason}
+                disabled={!online}
+                label={t(reason)}
+                busy={report.isPending && report.variables === reason}
+                onPress={() => report.mutate(reason)}
+              />
+            ))}
+          </Card>
           <Failure error={report.error} />
         </>
       )}
       {author.displayName !== '' && (
         <WriteButton
-          variant="danger"
+          variant="quietDanger"
           icon="block"
           label={t('block', { name: author.displayName })}
           onPress={() => setBlocks(true)}

@@ -10,7 +10,7 @@ export const useSafetyText = defineTexts('safety', {
   scam: {
     en: 'Asks for money, or a scam',
     it: 'Chiede soldi o è una truffa',
-    de: 'Verlangt Geld oder Betrug',
+    de: 'Geldforderung oder Betrug',
   },
   abuse: { en: 'Insults or threats', it: 'Insulti o minacce', de: 'Beleidigung oder Drohung' },
   spam: { en: 'Spam or advertising', it: 'Spam o pubblicità', de: 'Spam oder Werbung' },
@@ -24,11 +24,11 @@ export const useSafetyText = defineTexts('safety', {
   block: { en: 'Block {{name}}', it: 'Blocca {{name}}', de: '{{name}} blockieren' },
   blockConsequence: {
     en: "You no longer see each other's gifts or campaigns, and can't write to each other. Open reservations and pledges between you end. They are not told.",
-    it: 'Non vedrete più i vostri regali e le vostre campagne e non potrete scrivervi. Prenotazioni e offerte aperte tra voi decadono. L’altra persona non viene avvisata.',
-    de: 'Ihr seht eure Geschenke und Kampagnen nicht mehr und könnt euch nicht schreiben. Offene Reservierungen und Zusagen enden. Die Person wird nicht benachrichtigt.',
+    it: 'Non vedrai più i regali e le campagne di questa persona, né lei i tuoi, e non potrete scrivervi. Prenotazioni e offerte aperte tra voi decadono. L’altra persona non viene avvisata.',
+    de: 'Ihr seht keine Geschenke und Kampagnen mehr voneinander und könnt euch nicht schreiben. Offene Reservierungen und Zusagen enden. Die Person wird nicht benachrichtigt.',
   },
   blocked: { en: 'Blocked people', it: 'Persone bloccate', de: 'Blockierte Personen' },
-  unblock: { en: 'Unblock', it: 'Sblocca', de: 'Freigeben' },
+  unblock: { en: 'Unblock', it: 'Sblocca', de: 'Entsperren' },
   notice: { en: 'Report content', it: 'Segnala un contenuto', de: 'Inhalt melden' },
   noticeHint: {
     en: 'Anyone can tell the moderators about a gift or campaign that breaks the law or the rules. No account is needed.',
@@ -79,7 +79,7 @@ export const useSafetyText = defineTexts('safety', {
   dismissDone: { en: 'Dismissed', it: 'Archiviata', de: 'Abgewiesen' },
   removeDone: { en: 'Removed', it: 'Rimosso', de: 'Entfernt' },
   suspendDone: { en: 'Account suspended', it: 'Account sospeso', de: 'Konto gesperrt' },
-  actedOn: { en: 'Action was taken', it: 'Siamo intervenuti', de: 'Wir haben gehandelt' },
+  actedOn: { en: 'Action was taken', it: 'Siamo intervenuti', de: 'Wir sind eingeschritten' },
   yourReport: { en: 'Your report', it: 'La tua segnalazione', de: 'Deine Meldung' },
   until: { en: 'Until {{day}}', it: 'Fino al {{day}}', de: 'Bis {{day}}' },
   reasonGiven: { en: 'Reason: {{reason}}', it: 'Motivo: {{reason}}', de: 'Grund: {{reason}}' },

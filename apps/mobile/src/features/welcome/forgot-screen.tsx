@@ -1,7 +1,7 @@
 import { accountApi, resetInput } from '@free-goods/domain/accounts';
 import { type ReactNode, useState } from 'react';
 import { call, useServerInfo } from '../../api';
-import { Form, Loading, Notice, Screen, Text } from '../../ui';
+import { EmptyState, Form, Loading, Notice, Screen, Text } from '../../ui';
 import { useAccountFields } from '../session';
 import { useText } from './texts';
 
@@ -15,15 +15,15 @@ export function ForgotScreen(): ReactNode {
       <Loading query={server} skeleton={[48, 72, 48]} />
       {server.data?.hasMail === false && (
         <>
-          <Text>{t('noMail')}</Text>
-          <Text selectable bold>
+          <EmptyState message={t('noMail')} />
+          <Text selectable bold style={{ textAlign: 'center' }}>
             {server.data.operatorContact}
           </Text>
         </>
       )}
       {server.data?.hasMail && (
         <>
-          <Text color="muted">{t('forgotHint')}</Text>
+          <EmptyState message={t('forgotHint')} />
           <Form
             schema={resetInput}
             fields={{ email }}

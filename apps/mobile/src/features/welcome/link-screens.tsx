@@ -19,6 +19,7 @@ function tokenOf(params: { token?: string } | undefined): string {
 
 interface Props<Schema extends z.ZodObject> {
   title: string;
+  hint: string;
   done: string;
   params: { token?: string } | undefined;
   schema: Schema;
@@ -28,6 +29,7 @@ interface Props<Schema extends z.ZodObject> {
 
 function LinkScreen<Schema extends z.ZodObject>({
   title,
+  hint,
   done,
   params,
   schema,
@@ -43,16 +45,19 @@ function LinkScreen<Schema extends z.ZodObject>({
       {isDone ? (
         <EmptyState message={done} action={{ label: t('goOn'), onPress: leave }} />
       ) : (
-        <Form
-          schema={schema}
-          fields={fields}
-          action={{ label: title }}
-          send={(values) => send(tokenOf(params) || opened, values)}
-          failureText={(error) =>
-            error instanceof ApiError && error.data?.fields?.token ? t('badLink') : undefined
-          }
-          onDone={() => setDone(true)}
-        />
+        <>
+          <EmptyState message={hint} />
+          <Form
+            schema={schema}
+            fields={fields}
+            action={{ label: title }}
+            send={(values) => send(tokenOf(params) || opened, values)}
+            failureText={(error) =>
+              error instanceof ApiError && error.data?.fields?.token ? t('badLink') : undefined
+            }
+            onDone={() => setDone(true)}
+          />
+        </>
       )}
     </Screen>
   );
@@ -63,6 +68,7 @@ export function ResetScreen({ route }: ScreenProps<'Reset'>): ReactNode {
   return (
     <LinkScreen
       title={t('setPassword')}
+      hint={t('setPasswordHint')}
       done={t('passwordSet')}
       params={route.params}
       schema={newPasswordInput}
@@ -82,6 +88,7 @@ export function ConfirmEmailScreen({ route }: ScreenProps<'ConfirmEmail'>): Reac
   return (
     <LinkScreen
       title={t('confirmEmail')}
+      hint={t('confirmEmailHint')}
       done={t('confirmEmailDone')}
       params={route.params}
       schema={noFields}
@@ -95,6 +102,7 @@ export function UnsubscribeScreen({ route }: ScreenProps<'Unsubscribe'>): ReactN
   return (
     <LinkScreen
       title={t('unsubscribe')}
+      hint={t('unsubscribeHint')}
       done={t('unsubscribeDone')}
       params={route.params}
       schema={noFields}

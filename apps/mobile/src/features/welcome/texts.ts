@@ -3,8 +3,8 @@ import { defineTexts } from '../../i18n';
 export const useText = defineTexts('welcome', {
   purpose: {
     en: 'Give away what you no longer use, to a neighbour who will.',
-    it: 'Regala ciò che non usi più a chi abita vicino a te.',
-    de: 'Verschenk, was du nicht mehr brauchst, in deiner Nachbarschaft.',
+    it: 'Quello che non usi più può servire a un vicino.',
+    de: 'Was du nicht mehr brauchst, freut jemanden nebenan.',
   },
   account: { en: 'Account', it: 'Account', de: 'Konto' },
   signIn: { en: 'Sign in', it: 'Accedi', de: 'Anmelden' },
@@ -38,6 +38,11 @@ export const useText = defineTexts('welcome', {
     de: 'Dieser Server verschickt keine E-Mails. Bitte die Betreiber um einen Link für ein neues Passwort.',
   },
   setPassword: { en: 'Set a new password', it: 'Scegli una nuova password', de: 'Neues Passwort wählen' },
+  setPasswordHint: {
+    en: 'A few words in a row are easy to remember and hard to guess.',
+    it: 'Qualche parola di fila si ricorda facilmente ed è difficile da indovinare.',
+    de: 'Ein paar Wörter hintereinander sind leicht zu merken und schwer zu erraten.',
+  },
   passwordSet: {
     en: 'Your password is changed. Sign in with the new one.',
     it: 'La password è cambiata. Accedi con quella nuova.',
@@ -49,6 +54,11 @@ export const useText = defineTexts('welcome', {
     de: 'Dieser Link ist abgelaufen oder schon benutzt. Fordere einen neuen an.',
   },
   confirmEmail: { en: 'Confirm my address', it: 'Conferma il mio indirizzo', de: 'Adresse bestätigen' },
+  confirmEmailHint: {
+    en: 'One tap, and we can e-mail you what you have missed.',
+    it: 'Basta un tocco, e potremo scriverti quando ti sfugge qualcosa.',
+    de: 'Einmal tippen, dann können wir dir mailen, was du verpasst hast.',
+  },
   confirmEmailDone: {
     en: 'Your address is confirmed.',
     it: 'Il tuo indirizzo è confermato.',
@@ -58,6 +68,11 @@ export const useText = defineTexts('welcome', {
     en: 'Stop notification e-mails',
     it: 'Disattiva le e-mail di notifica',
     de: 'E-Mails abbestellen',
+  },
+  unsubscribeHint: {
+    en: 'You will still find all your news in the app.',
+    it: 'Le novità le trovi comunque nell’app.',
+    de: 'Alles Neue findest du weiterhin in der App.',
   },
   unsubscribeDone: {
     en: 'You get no more notification e-mails. You can switch them on again in Profile.',

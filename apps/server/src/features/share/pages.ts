@@ -79,7 +79,7 @@ export function giftPage(visit: Visit, { description, photos, location, state }:
   return openPage(
     visit,
     { title, description: where, photo: photos[0] },
-    html`<h1>${where}</h1><p>${description}</p>`,
+    html`<h1 class="tag">${where}</h1><p class="lead">${description}</p>`,
   );
 }
 

@@ -9,10 +9,17 @@ body { margin: 0 auto; max-width: 30rem; padding: 1rem; font: 1rem/1.4 system-ui
 header { color: var(--action); font-size: 1.25rem; font-weight: 600; padding: .25rem 0 1rem; }
 img { width: 100%; aspect-ratio: 4 / 3; object-fit: cover; border-radius: 1rem; }
 h1 { font-size: 1.5rem; line-height: 1.25; margin: .25rem 0; }
+h1.tag { width: fit-content; margin-top: .75rem; padding: .25rem .75rem; border-radius: 1rem; font-size: .875rem;
+  background: light-dark(#e1f1e5, #1e3828); color: light-dark(#14603a, #9be3b8); }
+.lead { font-size: 1.25rem; font-weight: 600; }
 h2 { font-size: 1.125rem; margin-bottom: .25rem; }
 p { white-space: pre-line; margin: .5rem 0; }
 ul { margin: 0; padding-left: 1.25rem; }
-progress { width: 100%; height: 1.5rem; accent-color: var(--action); }
+label { display: flex; align-items: center; gap: .75rem; }
+progress { flex: 1; appearance: none; height: .75rem; border: 0; border-radius: 1rem; overflow: hidden; background: light-dark(#e2daca, #3a4037); }
+::-webkit-progress-bar { background: none; }
+::-webkit-progress-value { background: var(--action); }
+::-moz-progress-bar { background: var(--action); }
 .muted, footer a { color: var(--muted); }
 .action { display: block; margin: 1.5rem 0 .5rem; padding: .875rem; border-radius: .75rem; text-align: center; font-weight: 600;
   text-decoration: none; background: var(--action); color: light-dark(#fff, #0b2415); }
