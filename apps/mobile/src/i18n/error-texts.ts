@@ -127,4 +127,9 @@ export const useErrorTexts = defineTexts('errors', {
     it: 'Questa non è la tua password',
     de: 'Das ist nicht dein Passwort',
   },
+  tooManyPhotos: {
+    en: 'This account holds the most photos allowed. Those of old gifts are freed over time.',
+    it: 'Questo account ha raggiunto il numero massimo di foto. Quelle dei vecchi regali si liberano col tempo.',
+    de: 'Dieses Konto hat die Höchstzahl an Fotos erreicht. Die von alten Geschenken werden mit der Zeit frei.',
+  },
 });

@@ -1,5 +1,5 @@
 import type { Limits } from '@free-goods/domain/text';
-import { codeOf } from '../api';
+import { ApiError, codeOf } from '../api';
 import { useErrorTexts } from './error-texts';
 
 const plainCodes = [
@@ -12,7 +12,8 @@ const plainCodes = [
 
 export function useErrorText(): (error: unknown) => string {
   const t = useErrorTexts();
-  return (error) => t(codeOf(error));
+  return (error) =>
+    t(error instanceof ApiError && error.data?.fields?.file === 'too_many' ? 'tooManyPhotos' : codeOf(error));
 }
 
 /** Words the code that a domain schema gives as its message. */

@@ -6,7 +6,6 @@ export * from './form';
 export * from './icon';
 export * from './illustration';
 export * from './layout';
-export * from './list';
 export * from './menu';
 export * from './rows';
 export * from './screen';
@@ -15,3 +14,4 @@ export * from './sheet';
 export * from './text';
 export * from './theme';
 export * from './use-settled';
+// `./list` is imported by its own path, which keeps the list library out of the first screen's download.

@@ -67,9 +67,9 @@ const wordings = {
     '{name} hat deine Spende erhalten',
   ),
   unpledged: thread(
-    '{name} cancelled the pledge',
-    '{name} ha annullato l’offerta',
-    '{name} hat die Zusage aufgehoben',
+    'The pledge with {name} was cancelled',
+    'L’offerta con {name} è stata annullata',
+    'Die Zusage mit {name} wurde aufgehoben',
   ),
   closed: thread(
     'A campaign is over, so your pledge is cancelled',

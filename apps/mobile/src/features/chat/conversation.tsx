@@ -97,6 +97,9 @@ export function Conversation({ thread: { id, other, record } }: { thread: Thread
             )
           }
           ListHeaderComponent={start}
+          onStartReached={() =>
+            (messages[0]?.seq ?? 1) > 1 && !earlier.isPending && !earlier.isError && earlier.mutate()
+          }
         />
       )}
       {reportedId && (

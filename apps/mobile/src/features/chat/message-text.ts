@@ -11,6 +11,7 @@ export function useMessageText(): (message: Message, other: Thread['other']) => 
     if (kind === 'phrase') return phrase ? t(phrase) : '';
     if (kind === 'closed' || kind === 'removed') return t(kind);
     const values = { name: format.name(other), time: pickupAt ? format.moment(pickupAt) : '' };
+    if (kind === 'unpledged') return t(senderId === other.id ? 'unpledgedOther' : 'unpledgedOwn');
     if (kind === 'agreed') return t(kind, values);
     if (kind === 'proposed') return t(senderId === other.id ? 'proposedOther' : 'proposedOwn', values);
     return senderId === other.id ? t(`${kind}Other`, values) : t(`${kind}Own`);

@@ -126,10 +126,11 @@ export const useText = defineTexts('chat', {
     it: 'Hai annullato l’offerta',
     de: 'Du hast die Zusage zurückgezogen',
   },
+  // It names nobody, so that a pledge that a block ends reads like any other.
   unpledgedOther: {
-    en: '{{name}} cancelled the pledge',
-    it: '{{name}} ha annullato l’offerta',
-    de: '{{name}} hat die Zusage zurückgezogen',
+    en: 'The pledge was cancelled',
+    it: 'L’offerta è stata annullata',
+    de: 'Die Zusage wurde aufgehoben',
   },
   closed: {
     en: 'The campaign is over, so the pledge is cancelled',

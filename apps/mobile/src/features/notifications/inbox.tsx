@@ -8,7 +8,8 @@ import { useIsFocused, useLinkTo, useNavigation } from '@react-navigation/native
 import { type ReactNode, useEffect, useState } from 'react';
 import { call, refresh, useInFront, useOnline, usePagedList } from '../../api';
 import { useFormat, useLanguage } from '../../i18n';
-import { Card, List, Screen, Stack, Tag, Text, Touchable } from '../../ui';
+import { Card, Screen, Stack, Tag, Text, Touchable } from '../../ui';
+import { List } from '../../ui/list';
 import { BadgeButton, useUnread } from '../badges';
 import { Thumbnail } from '../photos';
 import { useText } from './texts';
