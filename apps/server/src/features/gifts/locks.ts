@@ -3,13 +3,9 @@ import { ensureVisible } from '../blocks';
 import { loadGift } from './queries';
 import type { GiftRow } from './storage';
 
-export async function lockGift(db: Db, id: string): Promise<GiftRow> {
-  await lockRow(db, 'gifts', id);
-  return loadGift(db, id);
-}
-
 export async function lockVisibleGift(db: Db, userId: string, id: string): Promise<GiftRow> {
-  const gift = await lockGift(db, id);
+  await lockRow(db, 'gifts', id);
+  const gift = await loadGift(db, id);
   await ensureVisible(db, { userId }, gift);
   return gift;
 }

@@ -52,7 +52,7 @@ test("each step of a pledge is pushed, and so is the campaign's end", async () =
     [0, owner, 'receive', 'Giulia hat deine Spende erhalten'],
     [1, owner, 'decline', 'Giulia hat deine Zusage abgelehnt'],
     [2, owner, 'accept', 'Giulia hat deine Zusage angenommen'],
-    [2, donor, 'cancel', 'Jonas ha annullato l’offerta'],
+    [2, donor, 'cancel', 'L’offerta con Jonas è stata annullata'],
   ]) {
     await user.post(`/pledges/${pledges[index].id}/${step}`);
     const push = [`${text} > messages/${pledges[index].threadId}`];

@@ -11,7 +11,7 @@ const SPELLED_OUT_UMLAUT = /[aou]e./;
 const MIN_JOINED_LENGTH = 3;
 const MAX_JOINTS = 2;
 
-export interface Word {
+interface Word {
   text: string;
   /** Its place in the folded text. */
   start: number;
