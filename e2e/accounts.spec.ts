@@ -30,7 +30,11 @@ test('a shared address opens after a wrong password, an outage and a sign-in', a
 test('requests that meet an expired token together share one renewal', async ({ neighbour }) => {
   const { page, api } = await neighbour();
   await api.publish();
-  const expired = (await page.waitForRequest('**/me/unread')).headers().authorization;
+  const [request] = await Promise.all([
+    page.waitForRequest('**/gifts?*q=lamp*'),
+    field(page, 'Search gifts').fill('lamp'),
+  ]);
+  const expired = request.headers().authorization;
   let renewals = 0;
   await page.route('**/*', (route) => {
     if (route.request().url().endsWith('/auth/refresh')) renewals++;

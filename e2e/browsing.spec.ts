@@ -1,4 +1,4 @@
-import { button, card, expect, field, loseReply, shown, test } from './support/fixtures';
+import { button, card, expect, field, loseReply, shown, storedText, test } from './support/fixtures';
 
 test('search, radius and town narrow the list', async ({ neighbour }) => {
   const { page, api } = await neighbour();
@@ -76,9 +76,9 @@ test('when the giver cancels, the street leaves the screens that are not open to
   await button(page, 'Profile').click();
   await expect(shown(page, 'Via Nassa')).toBeVisible();
   await button(page, 'Back').click();
-  const refreshed = page.waitForResponse('**/me/reservations*');
+  await expect.poll(() => storedText(page)).toContain('Via Nassa');
   await giver.api.post(`${path}/cancel`);
-  await (await refreshed).finished();
+  await expect.poll(() => storedText(page)).not.toContain('Via Nassa');
   await page.context().setOffline(true);
   await button(page, 'Profile').click();
   await expect(shown(page, 'You hold no reservations')).toBeVisible();

@@ -17,7 +17,7 @@ test('the app breaks no rule of its content policy, which stops scripts and imag
   neighbour,
   server,
 }) => {
-  const { page, api } = await neighbour();
+  const { page, api } = await neighbour('Neighbour', { serviceWorkers: 'allow' });
   await api.publish({}, await drawing());
   const violations = await watchPolicy(page);
   const socket = page.waitForEvent('websocket').then((opened) => opened.waitForEvent('framereceived'));

@@ -24,7 +24,7 @@ const texts = {
   launch: ['Lancia', 'Starten'],
   daysLeft: ['Ancora 30 giorni', 'Noch 30 Tage'],
   donate: ['Dona', 'Spenden'],
-  tooMany: ['Quantità ancora necessaria: solo 2', 'Nur noch 2 nötig'],
+  tooMany: ['Quantità che manca: solo 2', 'Nur noch 2 nötig'],
   accept: ['Accetta', 'Annehmen'],
   receive: ['Segna come ricevuta', 'Als erhalten markieren'],
   campaign: ['Campagna', 'Kampagne'],

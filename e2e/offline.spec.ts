@@ -17,7 +17,9 @@ test('after a restart with the server down, lists, the address and the chat are 
   neighbour,
   cable,
 }) => {
-  const { giver, taker, thread } = await handover(neighbour, { taker: { baseURL: cable.url } });
+  const { giver, taker, thread } = await handover(neighbour, {
+    taker: { baseURL: cable.url, serviceWorkers: 'allow' },
+  });
   await giver.api.publish({ description: 'A blue armchair' }, await drawing('chair'));
   await giver.api.post(`${thread}/messages`, { text: 'Ring at the green door' });
   // Neither the gift nor the chat is ever opened while online.

@@ -22,7 +22,7 @@ test('a German and an Italian speaker hand a lamp over without typing, each in t
   const { page } = await neighbour('Taker', { language: 'de', timezoneId: 'Europe/London' });
   await card(page, LAMP).click();
   await button(page, 'Reservieren').click();
-  await expect(shown(page, /Giver · Dabei seit .* · 0 verschenkt/)).toBeVisible();
+  await expect(shown(page, /Giver · Dabei seit .* · 0\sverschenkt/)).toBeVisible();
   await button(page, 'Zeit vorschlagen').click();
   await page.getByRole('radio', { name: '17', exact: true }).click();
   await page.getByRole('radio', { name: '17:30' }).click();
@@ -42,9 +42,9 @@ test('a German and an Italian speaker hand a lamp over without typing, each in t
   await confirm(page, 'Abgeholt');
   await expect(shown(giver.page, 'Taker ha confermato il ritiro')).toBeVisible();
   await confirm(giver.page, 'Segna come regalato');
-  await expect(shown(page, /1 verschenkt/)).toBeVisible();
+  await expect(shown(page, /1\sverschenkt/)).toBeVisible();
   await page.goto('/app/profile');
-  await expect(shown(page, /0 verschenkt · 1 abgeholt/)).toBeVisible();
+  await expect(shown(page, /0\sverschenkt · 1\sabgeholt/)).toBeVisible();
 });
 
 test('after a no-show one tap releases the gift, and whoever waited for it is told', async ({
@@ -127,7 +127,7 @@ test('a proposal and a phrase whose replies were lost are each sent once', async
 });
 
 test('the service worker shows a push, and its tap opens the screen', async ({ neighbour }) => {
-  const { page } = await neighbour('Giver', { permissions: ['notifications'] });
+  const { page } = await neighbour('Giver', { permissions: ['notifications'], serviceWorkers: 'allow' });
   const origin = new URL(page.url()).origin;
   const devTools = await page.context().newCDPSession(page);
   await page.evaluate(() => navigator.serviceWorker.ready);

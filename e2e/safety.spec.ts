@@ -6,6 +6,7 @@ const LAMP = 'A brass reading lamp';
 async function moderator(neighbour, server) {
   const { page, api } = await neighbour('Moderator');
   server.sql("update users set role = 'moderator' where id = ?", api.id);
+  await page.reload();
   return page;
 }
 

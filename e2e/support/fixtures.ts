@@ -109,6 +109,8 @@ export const test = base.extend({
         baseURL: server.url,
         viewport: { width: 390, height: 844 },
         locale: 'en-GB',
+        // A page that a service worker takes over can slip past `page.route`.
+        serviceWorkers: 'block',
         ...(located && {
           permissions: ['geolocation'],
           geolocation: { latitude: LUGANO.lat, longitude: LUGANO.lng },

@@ -83,7 +83,7 @@ export async function visitScenes(
   const pages = {};
 
   async function open(user) {
-    const page = await phone({ serviceWorkers: 'block', ...browser, ...(!user && { locale: language }) });
+    const page = await phone({ ...browser, ...(!user && { locale: language }) });
     if (!user) return page;
     await page.goto('/');
     await signIn(page, user.email);

@@ -1,12 +1,23 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from './app';
+import { screen } from '@testing-library/react-native';
+import { open, press, resetPhone, type } from './testing/phone';
+import { startServer } from './testing/server';
 
-const patiently = { timeout: 20_000 };
+let [server] = [];
+beforeAll(async () => {
+  server = await startServer();
+});
+afterAll(async () => {
+  await resetPhone(server.url);
+  await server.stop();
+});
 
-test('the app starts on Welcome, which checks its fields and switches language', async () => {
-  render(<App />);
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }, patiently));
-  expect(await screen.findAllByText('Fill in this field', {}, patiently)).toHaveLength(2);
-  fireEvent.press(screen.getByLabelText('Deutsch'));
-  expect(await screen.findAllByText('Füll dieses Feld aus', {}, patiently)).toHaveLength(2);
+test('a build without a server asks for one, and Welcome then checks its fields in each language', async () => {
+  await open('welcome');
+  expect(screen.queryByRole('button', { name: 'Sign in' })).toBeNull();
+  await type('Server address', server.url);
+  await press('Connect');
+  await press('Sign in');
+  expect(await screen.findAllByText('Fill in this field')).toHaveLength(2);
+  await press('Deutsch', 'radio');
+  expect(await screen.findAllByText('Füll dieses Feld aus')).toHaveLength(2);
 });

@@ -22,7 +22,8 @@ export function useUnread(): Unread {
         if (unread.notifications > before.notifications) refresh('notifications');
         return unread;
       },
-      refetchInterval: pollEvery(POLL_MS),
+      // The socket brings no word of reports, so a moderator's poll keeps its pace.
+      refetchInterval: ({ state }) => (state.data?.reports === undefined ? pollEvery(POLL_MS)() : POLL_MS),
       subscribed: useIsFocused(),
     }).data ?? nothingUnread
   );

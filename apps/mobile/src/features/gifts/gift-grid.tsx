@@ -78,7 +78,7 @@ export function GiftGrid({ area }: { area: GiftArea }): ReactNode {
         contentContainerStyle={{ paddingBottom: GIVE_BUTTON_CLEARANCE }}
         ListHeaderComponent={
           <View style={{ marginHorizontal: space.xs }}>
-            <Loading query={gifts} skeleton={[272, 272, 272]} columns={columns}>
+            <Loading query={gifts} skeleton={[264, 264]} columns={columns}>
               {gifts.items.length === 0 && (
                 <EmptyState message={area.q ? t('noMatch', { search: area.q }) : t('empty')} />
               )}

@@ -36,7 +36,7 @@ export function Gallery({ photoKeys }: { photoKeys: string[] }): ReactNode {
             style={size}
           >
             <Image
-              alt=""
+              accessibilityLabel=""
               source={photoUrl(key, 'full')}
               placeholder={photoUrl(key, 'thumb')}
               placeholderContentFit="cover"
@@ -53,7 +53,7 @@ export function Gallery({ photoKeys }: { photoKeys: string[] }): ReactNode {
       {enlarged && (
         <Modal animationType="fade" aria-label={t('photo')} onRequestClose={() => setEnlarged(undefined)}>
           <Image
-            alt=""
+            accessibilityLabel=""
             source={photoUrl(enlarged, 'full')}
             contentFit="contain"
             style={{ flex: 1, backgroundColor: colors.ground }}

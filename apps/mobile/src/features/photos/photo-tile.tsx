@@ -81,7 +81,7 @@ export function PhotoTile({
 
   return (
     <View style={[styles.tile, { backgroundColor: sunken }]}>
-      <Image alt="" source={preview.data} style={styles.photo} />
+      <Image accessibilityLabel="" source={preview.data} style={styles.photo} />
       {sending && !key && (
         <View aria-hidden style={[styles.veil, { backgroundColor: scrim }]}>
           <ActivityIndicator size="large" color={action} />

@@ -25,7 +25,7 @@ export function Thumbnail({
     );
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       source={photoKey ? photoUrl(photoKey, 'thumb') : null}
       recyclingKey={photoKey}
       style={[square, { backgroundColor: sunken }]}
