@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Endpoint, idParams, nothing, pageOf, timestamp } from '../api';
+import { type Endpoint, idParams, nothing, pageOf, pageQuery, timestamp } from '../api';
 import { area } from '../gifts';
 
 export const MAX_ALERTS = 30;
@@ -28,6 +28,7 @@ export const alertApi = {
     path: '/alerts',
     summary: 'List my saved searches, newest first',
     access: 'signedIn',
+    query: pageQuery,
     output: pageOf(alert),
   },
   remove: {

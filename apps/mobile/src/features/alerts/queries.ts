@@ -3,5 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { call, type PagedList, usePagedList } from '../../api';
 
 export function useAlerts(): PagedList<Alert> {
-  return usePagedList(['alerts'], () => call(alertApi.list, {}), { subscribed: useIsFocused() });
+  return usePagedList(['alerts'], (cursor) => call(alertApi.list, { query: { cursor } }), {
+    subscribed: useIsFocused(),
+  });
 }

@@ -70,8 +70,8 @@ export function ReportSheet({ kind, refId, author, onClose }: Subject & { onClos
   const online = useOnline();
   const [note, setNote] = useState('');
   const [blocks, setBlocks] = useState(false);
-  const report = useWrite((reason: ReportReason) =>
-    call(safetyApi.report, { body: { kind, refId, reason, note } }),
+  const report = useWrite((reason: ReportReason, options) =>
+    call(safetyApi.report, { body: { kind, refId, reason, note } }, options),
   );
   if (blocks)
     return <BlockSheet person={author} leaves={kind === 'gift' || kind === 'campaign'} onClose={onClose} />;

@@ -85,6 +85,15 @@ test("no alert fires for one's own gift, across a block, or once it is removed",
   expect(await Promise.all([giver, blocker, remover, asker].map(alerted))).toEqual([[], [], [], [id]]);
 });
 
+test('saved searches come in pages', async () => {
+  const user = await (await startServer()).user();
+  for (const q of ['chair', 'lamp', 'table']) await user.post('/alerts', { ...LUGANO, q });
+  const first = (await user.get('/alerts?limit=2')).body;
+  const second = (await user.get(`/alerts?limit=2&cursor=${first.nextCursor}`)).body;
+  expect([first.items.length, second.items.length, second.nextCursor]).toEqual([2, 1, null]);
+  expect([...first.items, ...second.items]).toEqual(await user.list('/alerts'));
+});
+
 test('the same search is saved once, there is a limit, and deleting the account erases them', async () => {
   const server = await startServer();
   const user = await server.user();

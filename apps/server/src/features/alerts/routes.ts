@@ -1,5 +1,5 @@
 import { type Alert, alertApi, MAX_ALERTS } from '@free-goods/domain/alerts';
-import { invalidField, Refusal } from '@free-goods/domain/api';
+import { invalidField, type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
 import { publicPoint } from '@free-goods/domain/geo';
 import type { GiftArea } from '@free-goods/domain/gifts';
 import { fold } from '@free-goods/domain/text';
@@ -7,18 +7,18 @@ import { toIso } from '../../infra/clock';
 import type { Db } from '../../infra/database';
 import { command, type Route, route, showNothing } from '../../infra/http/routes';
 import { newId } from '../../infra/ids';
+import { mapPage, newestFirst } from '../../infra/paging';
 import type { Write } from '../../infra/services';
 import { indexAlerts } from './matching';
 
-export async function listAlerts(db: Db, userId: string): Promise<Alert[]> {
-  const rows = await db
-    .selectFrom('alerts')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .orderBy('created_at', 'desc')
-    .orderBy('id')
-    .execute();
-  return rows.map(({ id, q, lat, lng, radius_km, created_at }) => ({
+export async function listAlerts(
+  db: Db,
+  userId: string,
+  page: PageQuery = { limit: MAX_ALERTS },
+): Promise<Page<Alert>> {
+  const own = db.selectFrom('alerts').selectAll().where('user_id', '=', userId);
+  const rows = await newestFirst(own, { time: 'created_at', id: 'id' }, page);
+  return mapPage(rows, ({ id, q, lat, lng, radius_km, created_at }) => ({
     id,
     q,
     lat,
@@ -35,7 +35,7 @@ async function saveAlert(
   { q, radiusKm, ...exact }: GiftArea,
 ): Promise<string> {
   const { lat, lng } = publicPoint(exact);
-  const saved = await listAlerts(db, userId);
+  const { items: saved } = await listAlerts(db, userId);
   const same = saved.find(
     (alert) =>
       fold(alert.q) === fold(q) && alert.lat === lat && alert.lng === lng && alert.radiusKm === radiusKm,
@@ -49,14 +49,11 @@ async function saveAlert(
 }
 
 export const alertRoutes: Route[] = [
-  route(alertApi.list, async ({ db }, { userId }) => ({
-    items: await listAlerts(db, userId),
-    nextCursor: null,
-  })),
+  route(alertApi.list, ({ db }, { userId, query }) => listAlerts(db, userId, query)),
   command(alertApi.save, {
     run: (write, { userId, body }) => saveAlert(write, userId, body),
     async present({ db }, { userId }, id) {
-      const alert = (await listAlerts(db, userId)).find((saved) => saved.id === id);
+      const alert = (await listAlerts(db, userId)).items.find((saved) => saved.id === id);
       if (!alert) throw new Refusal('NOT_FOUND');
       return alert;
     },

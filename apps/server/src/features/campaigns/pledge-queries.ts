@@ -2,7 +2,7 @@ import { type Page, Refusal } from '@free-goods/domain/api';
 import type { Pledge, PledgesQuery } from '@free-goods/domain/campaigns';
 import { sql } from 'kysely';
 import type { Db } from '../../infra/database';
-import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { mapPage, newestFirst } from '../../infra/paging';
 import { ensureVisible } from '../blocks';
 import { loadCampaign } from './queries';
 import { type PledgeRow, pledgeView, type Viewer } from './views';
@@ -37,10 +37,9 @@ export function loadPledge(db: Db, userId: string, id: string): Promise<PledgeRo
 export async function listPledges(
   db: Db,
   viewer: Viewer,
-  { state, cursor, limit }: PledgesQuery,
+  { state, ...page }: PledgesQuery,
   campaignId?: string,
 ): Promise<Page<Pledge>> {
-  const after = readCursor(cursor);
   if (campaignId) await ensureVisible(db, viewer, await loadCampaign(db, campaignId));
   let query = visiblePledges(db, viewer.userId);
   query = campaignId
@@ -49,15 +48,7 @@ export async function listPledges(
   // `pledgeStateIn` in SQL, for an expiry that has not been stored yet.
   const shownState = sql`case when end_at <= ${viewer.now} and pledges.state in ('pending', 'accepted') then 'cancelled' else pledges.state end`;
   if (state) query = query.where(shownState, '=', state);
-  if (after)
-    query = query.where(sql<boolean>`(pledges.created_at, pledges.id) < (${after.rank}, ${after.id})`);
-  const rows = await query
-    .orderBy('pledges.created_at', 'desc')
-    .orderBy('pledges.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return mapPage(
-    toPage(rows, limit, (row) => ({ rank: row.created_at, id: row.id })),
-    (row) => pledgeView(row, viewer),
+  return mapPage(await newestFirst(query, { time: 'pledges.created_at', id: 'pledges.id' }, page), (row) =>
+    pledgeView(row, viewer),
   );
 }

@@ -2,7 +2,7 @@ import { invalidField, MAX_INTEGER, type Page, type PageQuery, Refusal } from '@
 import type { Message, MessagesQuery, Thread } from '@free-goods/domain/chat';
 import { sql } from 'kysely';
 import { type Db, preparedOne } from '../../infra/database';
-import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { mapPage, newestFirst, readCursor, toPage } from '../../infra/paging';
 import { blockBetween } from '../blocks';
 import { type Membership, messageView, type Reader, threadView } from './views';
 
@@ -65,27 +65,18 @@ export function loadMembership(db: Db, userId: string, threadId: string): Promis
   return selectMembership(db, { userId, threadId });
 }
 
+const selectThread = preparedOne(
+  (db, { userId, threadId }: Member) => threadRows(db, userId).where('mine.thread_id', '=', threadId),
+  notFound,
+);
+
 export async function showThread(db: Db, { userId, now }: Reader, threadId: string): Promise<Thread> {
-  return threadView(
-    await threadRows(db, userId).where('mine.thread_id', '=', threadId).executeTakeFirstOrThrow(notFound),
-    now,
-  );
+  return threadView(await selectThread(db, { userId, threadId }), now);
 }
 
-export async function listThreads(
-  db: Db,
-  { userId, now }: Reader,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Thread>> {
-  const after = readCursor(cursor);
-  let query = threadRows(db, userId)
-    .orderBy('mine.last_message_at', 'desc')
-    .orderBy('mine.thread_id', 'desc');
-  if (after)
-    query = query.where(sql<boolean>`(mine.last_message_at, mine.thread_id) < (${after.rank}, ${after.id})`);
-  const rows = await query.limit(limit + 1).execute();
+export async function listThreads(db: Db, { userId, now }: Reader, page: PageQuery): Promise<Page<Thread>> {
   return mapPage(
-    toPage(rows, limit, (row) => ({ rank: row.sent_at, id: row.thread_id })),
+    await newestFirst(threadRows(db, userId), { time: 'mine.last_message_at', id: 'mine.thread_id' }, page),
     (row) => threadView(row, now),
   );
 }

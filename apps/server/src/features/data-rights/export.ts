@@ -47,7 +47,7 @@ async function dataOf(db: Db, viewer: { userId: string; now: number }): Promise<
     campaigns: await everyPage((page) => listOwnCampaigns(db, viewer, page)),
     pledges: await everyPage((page) => listPledges(db, viewer, page)),
     threads,
-    alerts: await listAlerts(db, userId),
+    alerts: await everyPage((page) => listAlerts(db, userId, page)),
     notifications: await everyPage((page) => listNotifications(db, userId, page)),
     pushAddresses: (
       await db.selectFrom('push_targets').select('address').where('user_id', '=', userId).execute()

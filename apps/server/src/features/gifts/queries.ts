@@ -2,9 +2,8 @@ import { type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
 import type { Point } from '@free-goods/domain/geo';
 import type { Gift, GiftArea, OwnListQuery } from '@free-goods/domain/gifts';
 import type { Search } from '@free-goods/domain/text';
-import { sql } from 'kysely';
 import { type Db, isAnyOf, prepared, preparedOne } from '../../infra/database';
-import { type Cursor, mapPage, readCursor, toPage } from '../../infra/paging';
+import { type Cursor, mapPage, newestFirst, toPage } from '../../infra/paging';
 import { blockBetween, ensureVisible, type Onlooker } from '../blocks';
 import { searchFor } from '../search';
 import { explainerOf, type IndexedText } from '../vocabulary';
@@ -85,33 +84,24 @@ export function listNearby(db: Db, viewer: Onlooker, query: GiftArea & PageQuery
 }
 
 const ownLists = {
-  giver: { person: 'owner_id', since: 'created_at' },
-  taker: { person: 'reserved_by', since: 'reserved_at' },
+  giver: { person: 'owner_id', time: 'gifts.created_at' },
+  taker: { person: 'reserved_by', time: 'gifts.reserved_at' },
 } as const;
 
 export async function listOwn(
   db: Db,
   userId: string,
   role: keyof typeof ownLists,
-  { state, cursor, limit }: OwnListQuery,
+  { state, ...page }: OwnListQuery,
 ): Promise<Page<Gift>> {
-  const { person, since } = ownLists[role];
-  const sinceColumn = sql.ref(`gifts.${since}`);
-  const after = readCursor(cursor);
+  const { person, time } = ownLists[role];
   let query = namedGifts(db).where(person, '=', userId);
   if (role === 'taker')
     query = query
       .where('gifts.sanctions', '=', 0)
       .where((eb) => eb.not(blockBetween(userId, eb.ref('owner_id'))));
   if (state) query = query.where('state', '=', state);
-  if (after) query = query.where(sql<boolean>`(${sinceColumn}, gifts.id) < (${after.rank}, ${after.id})`);
-  const rows = await query
-    .orderBy(sinceColumn, 'desc')
-    .orderBy('gifts.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const page = toPage(rows, limit, (row) => ({ rank: Number(row[since]), id: row.id }));
-  return mapPage(page, (row) => giftView(row, userId));
+  return mapPage(await newestFirst(query, { time, id: 'gifts.id' }, page), (row) => giftView(row, userId));
 }
 
 export async function countReservations(db: Db, userId: string): Promise<number> {

@@ -1,9 +1,8 @@
 import type { Page, PageQuery } from '@free-goods/domain/api';
 import type { Notification, NotificationKind } from '@free-goods/domain/notifications';
-import { sql } from 'kysely';
 import { toIso } from '../../infra/clock';
 import { type Db, isAnyOf, prepared, preparedOne } from '../../infra/database';
-import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { mapPage, newestFirst } from '../../infra/paging';
 import type { Write } from '../../infra/services';
 import { blockBetween } from '../blocks';
 import { announce } from '../live';
@@ -32,26 +31,16 @@ export function noticesFor(db: Db, userId: string) {
 export async function listNotifications(
   db: Db,
   userId: string,
-  { cursor, limit }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Notification>> {
-  const after = readCursor(cursor);
-  let query = noticesFor(db, userId)
+  const query = noticesFor(db, userId)
     .leftJoin('threads', 'threads.id', 'notifications.ref_id')
     .leftJoin('gifts', (join) =>
       join.onRef('gifts.id', '=', 'notifications.ref_id').on('gifts.sanctions', '=', 0),
     )
     .select(['threads.photo', 'gifts.photos']);
-  if (after)
-    query = query.where(
-      sql<boolean>`(notifications.created_at, notifications.id) < (${after.rank}, ${after.id})`,
-    );
-  const rows = await query
-    .orderBy('notifications.created_at', 'desc')
-    .orderBy('notifications.id', 'desc')
-    .limit(limit + 1)
-    .execute();
   return mapPage(
-    toPage(rows, limit, (row) => ({ rank: row.created_at, id: row.id })),
+    await newestFirst(query, { time: 'notifications.created_at', id: 'notifications.id' }, page),
     (row) => ({
       id: row.id,
       kind: row.kind,

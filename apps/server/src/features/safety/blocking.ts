@@ -1,8 +1,7 @@
 import type { Person } from '@free-goods/domain/accounts';
 import { type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
-import { sql } from 'kysely';
 import { type Db, lockUser } from '../../infra/database';
-import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { mapPage, newestFirst } from '../../infra/paging';
 import type { Write } from '../../infra/services';
 import { cancelPledgesBy } from '../campaigns';
 import { endReservations } from '../gifts';
@@ -32,25 +31,14 @@ export async function unblock({ db }: Write, userId: string, otherId: string): P
   return otherId;
 }
 
-export async function listBlocks(
-  db: Db,
-  userId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Person>> {
-  const after = readCursor(cursor);
-  let query = db
+export async function listBlocks(db: Db, userId: string, page: PageQuery): Promise<Page<Person>> {
+  const query = db
     .selectFrom('blocks')
     .innerJoin('users', 'id', 'other_id')
-    .select(['id', 'display_name', 'blocks.created_at'])
+    .select(['id', 'display_name'])
     .where('user_id', '=', userId);
-  if (after) query = query.where(sql<boolean>`(blocks.created_at, id) < (${after.rank}, ${after.id})`);
-  const rows = await query
-    .orderBy('blocks.created_at', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return mapPage(
-    toPage(rows, limit, (row) => ({ rank: row.created_at, id: row.id })),
-    (row) => ({ id: row.id, displayName: row.display_name }),
-  );
+  return mapPage(await newestFirst(query, { time: 'blocks.created_at', id: 'id' }, page), (row) => ({
+    id: row.id,
+    displayName: row.display_name,
+  }));
 }

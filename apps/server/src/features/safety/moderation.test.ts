@@ -31,6 +31,17 @@ test('reports hide nothing, count once each, and show on the badge of moderators
   });
 });
 
+test('a report repeated under its key is not filed anew, even after the decision', async () => {
+  const { moderator, taker, gift } = await startCase();
+  const send = (reason) =>
+    taker.post('/reports', { kind: 'gift', refId: gift.id, reason }, { 'idempotency-key': 'one' });
+  await send('scam');
+  await moderator.decide(gift.id, 'remove');
+  expect((await send('scam')).status).toBe(200);
+  expect((await send('spam')).body.code).toBe('KEY_REUSED');
+  expect(await moderator.list('/moderation/reports')).toEqual([]);
+});
+
 test("a report's copy outlasts an edit and the author's deletion", async () => {
   const { moderator, taker, giver, gift, path } = await startCase();
   await report(taker, 'gift', gift.id);

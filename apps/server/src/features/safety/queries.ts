@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import { toIso } from '../../infra/clock';
 import type { Db } from '../../infra/database';
-import { mapPage, readCursor, toPage } from '../../infra/paging';
+import { mapPage, newestFirst, readCursor, toPage } from '../../infra/paging';
 
 const byTime = (row: { created_at: number; id: string }) => ({ rank: row.created_at, id: row.id });
 const timeOrNull = (time: number | null): string | null => (time === null ? null : toIso(time));
@@ -102,20 +102,15 @@ export async function listReportPhotos(db: Db, moderatorId: string, id: string):
   };
 }
 
-function decisionRows(db: Db, { cursor, limit }: PageQuery) {
-  const after = readCursor(cursor);
-  const rows = db
+function decisionRows(db: Db) {
+  return db
     .selectFrom('decisions')
     .leftJoin('reports', 'reports.id', 'report_id')
     .selectAll('decisions')
-    .select('excerpt')
-    .orderBy('decisions.created_at', 'desc')
-    .orderBy('decisions.id', 'desc')
-    .limit(limit + 1);
-  return after
-    ? rows.where(sql<boolean>`(decisions.created_at, decisions.id) < (${after.rank}, ${after.id})`)
-    : rows;
+    .select('excerpt');
 }
+
+const decisionOrder = { time: 'decisions.created_at', id: 'decisions.id' } as const;
 
 type DecisionRow = Awaited<ReturnType<ReturnType<typeof decisionRows>['executeTakeFirstOrThrow']>>;
 
@@ -135,7 +130,7 @@ function decisionView(row: DecisionRow): Omit<Decision, 'concerns'> {
 }
 
 export async function listLog(db: Db, moderatorId: string, query: PageQuery): Promise<Page<LogEntry>> {
-  const rows = await decisionRows(db, query)
+  const decisions = decisionRows(db)
     .innerJoin('users as moderator', 'moderator.id', 'moderator_id')
     .innerJoin('users as author', 'author.id', 'user_id')
     .leftJoin('users as lifter', 'lifter.id', 'lifted_by')
@@ -144,9 +139,8 @@ export async function listLog(db: Db, moderatorId: string, query: PageQuery): Pr
       'author.display_name as author_name',
       'lifter.display_name as lifter_name',
     ])
-    .where('user_id', '<>', moderatorId)
-    .execute();
-  return mapPage(toPage(rows, query.limit, byTime), (row) => ({
+    .where('user_id', '<>', moderatorId);
+  return mapPage(await newestFirst(decisions, decisionOrder, query), (row) => ({
     ...decisionView(row),
     moderator: { id: row.moderator_id, displayName: row.moderator_name },
     author: { id: row.user_id, displayName: row.author_name },
@@ -157,12 +151,10 @@ export async function listLog(db: Db, moderatorId: string, query: PageQuery): Pr
 /** An author reads why they were sanctioned. A reporter reads why nothing was done, or only that something was. */
 export async function listDecisionsFor(db: Db, userId: string, query: PageQuery): Promise<Page<Decision>> {
   const answers = db.selectFrom('reports').select('decision_id').where('reporter_id', '=', userId);
-  const rows = await decisionRows(db, query)
-    .where((eb) =>
-      eb.or([eb('user_id', '=', userId).and('action', '<>', 'dismiss'), eb('decisions.id', 'in', answers)]),
-    )
-    .execute();
-  return mapPage(toPage(rows, query.limit, byTime), (row): Decision => {
+  const decisions = decisionRows(db).where((eb) =>
+    eb.or([eb('user_id', '=', userId).and('action', '<>', 'dismiss'), eb('decisions.id', 'in', answers)]),
+  );
+  return mapPage(await newestFirst(decisions, decisionOrder, query), (row): Decision => {
     if (row.user_id === userId) return { ...decisionView(row), concerns: 'me' };
     const withheld = { action: 'remove', reason: null, excerpt: null, endsAt: null } as const;
     return { ...decisionView(row), concerns: 'myReport', ...(row.action !== 'dismiss' && withheld) };

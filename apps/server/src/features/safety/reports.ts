@@ -4,7 +4,7 @@ import { DAY } from '../../infra/clock';
 import { type Db, lockName } from '../../infra/database';
 import { newId } from '../../infra/ids';
 import { type RateLimit, spend } from '../../infra/rate-limits';
-import { type Services, write } from '../../infra/services';
+import { type Services, type Write, write } from '../../infra/services';
 import { ERASED_TITLE } from '../campaigns';
 import { readPhoto } from '../photos';
 
@@ -79,38 +79,47 @@ interface Reporter {
   contact?: string;
 }
 
-/** The report keeps its own thumbnails, so that neither an edit nor a deletion takes the evidence away. */
-export async function fileReport(
+/**
+ * Gathers the evidence, and returns the write that files it. A report keeps its own thumbnails, so that neither an
+ * edit nor a deletion takes them away. They are fetched first, since no transaction may wait for the photo store.
+ */
+export async function prepareReport(
   services: Services,
   reporter: Reporter,
   { kind, refId, reason, note }: ReportInput,
-): Promise<void> {
+): Promise<(write: Write) => Promise<string>> {
   const copy = await copiers[kind](services.db, refId, reporter.userId ?? '');
-  if (!copy) throw new Refusal('NOT_FOUND');
-  if (copy.authorId === reporter.userId) throw new Refusal('FORBIDDEN');
-  const thumbnails = await Promise.allSettled(copy.photos.map((key) => readPhoto(services, key, 'thumb')));
+  const thumbnails = await Promise.allSettled(
+    copy?.photos.map((key) => readPhoto(services, key, 'thumb')) ?? [],
+  );
   const photos = thumbnails.flatMap((read) =>
     read.status === 'fulfilled' ? read.value.toString('base64') : [],
   );
-  await write(services, async (current) => {
+  return async (current) => {
+    if (!copy) throw new Refusal('NOT_FOUND');
+    if (copy.authorId === reporter.userId) throw new Refusal('FORBIDDEN');
     const { db, now } = current;
     await spend(current, limit, reporter.subject);
-    // Sent again, as after a lost reply, it stays one report.
+    // Sent again, even without a key, it stays one report.
     await lockName(db, `reports of ${refId}`);
-    const same = await db
+    const alike = await db
       .selectFrom('reports')
-      .select(['reporter_id', 'contact'])
+      .select(['id', 'reporter_id', 'contact'])
       .where('ref_id', '=', refId)
       .where('decision_id', 'is', null)
       .where('reason', '=', reason)
       .where('note', '=', note)
       .execute();
     const sender = { reporter_id: reporter.userId ?? null, contact: reporter.contact || null };
-    if (same.some((row) => row.reporter_id === sender.reporter_id && row.contact === sender.contact)) return;
+    const same = alike.find(
+      (row) => row.reporter_id === sender.reporter_id && row.contact === sender.contact,
+    );
+    if (same) return same.id;
+    const id = newId();
     await db
       .insertInto('reports')
       .values({
-        id: newId(),
+        id,
         kind,
         ref_id: refId,
         author_id: copy.authorId,
@@ -123,19 +132,17 @@ export async function fileReport(
         created_at: now,
       })
       .execute();
-  });
+    return id;
+  };
 }
 
-export function fileNotice(
+export async function fileNotice(
   services: Services,
   network: string,
   { link, reason, explanation, contact }: NoticeInput,
 ): Promise<void> {
   const [, kind, refId] = /\b(gift|campaign)s\/([\da-f]{24})\b/.exec(link.toLowerCase()) ?? [];
   if (!refId) throw invalidField('link', 'invalid');
-  return fileReport(
-    services,
-    { subject: network, contact },
-    { kind: kind as ReportKind, refId, reason, note: explanation },
-  );
+  const report = { kind: kind as ReportKind, refId, reason, note: explanation };
+  await write(services, await prepareReport(services, { subject: network, contact }, report));
 }

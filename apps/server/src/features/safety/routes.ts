@@ -1,16 +1,18 @@
 import { moderationApi, safetyApi } from '@free-goods/domain/safety';
 import { DAY } from '../../infra/clock';
+import { writeOnce } from '../../infra/http/idempotency';
 import { networkOf } from '../../infra/http/network';
 import { command, type Route, route, showNothing } from '../../infra/http/routes';
 import { block, listBlocks, unblock } from './blocking';
 import { decide, undo } from './decisions';
 import { listDecisionsFor, listLog, listOpenReports, listReportPhotos } from './queries';
-import { fileNotice, fileReport } from './reports';
+import { fileNotice, prepareReport } from './reports';
 
 export const safetyRoutes: Route[] = [
-  route(safetyApi.report, (services, { userId, body }) =>
-    fileReport(services, { userId, subject: userId }, body).then(showNothing),
-  ),
+  route(safetyApi.report, async (services, { userId, body, request }) => {
+    const file = await prepareReport(services, { userId, subject: userId }, body);
+    return writeOnce(services, request, JSON.stringify(body), file).then(showNothing);
+  }),
   route(safetyApi.notice, (services, { request, body }) =>
     fileNotice(services, networkOf(request), body).then(showNothing),
   ),
