@@ -1,6 +1,6 @@
 import { signUp } from '../apps/server/src/testing/client';
 import { launch, pledge } from './support/campaigns';
-import { button, choosePhotos, confirm, expect, field, test } from './support/fixtures';
+import { button, choosePhotos, confirm, expect, field, loseReply, shown, test } from './support/fixtures';
 
 /**
  * Lets the next write act, drops its reply, and taps Retry. Reads wait meanwhile,
@@ -147,4 +147,41 @@ test('Retry after a lost reply acts once, for each write to a pledge', async ({ 
       await pledge(server, api, own.campaign, 1, before);
       await check(own.path, ...outcome);
     });
+});
+
+test('an alert, a report, a decision and a block whose replies were lost each act once', async ({
+  neighbour,
+  server,
+}) => {
+  const { page, api } = await neighbour();
+  server.sql("update users set role = 'moderator' where id = ?", api.id);
+  const { id } = await (await signUp(server.url, { displayName: 'Giver' })).publish();
+  const sheet = page.getByRole('dialog');
+  async function tapTwice(address, target, list) {
+    await loseReply(page, address);
+    await target.click();
+    await expect(shown(page, "Can't reach the server")).toBeVisible();
+    const answer = page.waitForResponse((response) => response.request().method() !== 'GET');
+    await target.click();
+    expect((await answer).status()).toBe(200);
+    expect(await api.list(list)).toHaveLength(1);
+  }
+
+  await field(page, 'Search gifts').fill('piano');
+  await tapTwice('**/alerts', button(page, 'Tell me when there is one'), '/alerts');
+
+  await page.goto(`/app/gifts/${id}`);
+  await button(page, 'Report this gift').click();
+  await tapTwice('**/reports', button(sheet, 'Asks for money, or a scam'), '/moderation/reports');
+
+  await page.goto('/app/moderation');
+  await button(page, 'Dismiss').click();
+  await field(page, 'Reason').fill('It asks for nothing.');
+  await tapTwice('**/decide', button(sheet, 'Dismiss'), '/moderation/decisions');
+
+  await page.goto(`/app/gifts/${id}`);
+  await button(page, 'Report this gift').click();
+  await button(sheet, 'Block Giver').click();
+  await expect(shown(page, 'They are not told.')).toBeVisible();
+  await tapTwice('**/blocks/*', button(sheet, 'Block Giver'), '/blocks');
 });

@@ -1,6 +1,17 @@
+import { clientFor } from '../apps/server/src/testing/client';
 import { startCable } from './support/cable';
 import { drawing } from './support/drawings';
-import { test as base, button, card, expect, field, handover, shown, storedText } from './support/fixtures';
+import {
+  test as base,
+  button,
+  card,
+  confirm,
+  expect,
+  field,
+  handover,
+  shown,
+  storedText,
+} from './support/fixtures';
 
 const LAMP = 'A brass reading lamp';
 const banner = (page) => shown(page, "You're offline.");
@@ -91,4 +102,17 @@ test('an address whose reservation ended while the app was closed leaves the dev
   await giver.api.post(`${gift}/cancel`);
   await taker.page.goto('/app/');
   await expect.poll(() => storedText(taker.page)).not.toContain('Via Nassa');
+});
+
+test('a sign-out made offline reaches the server once it is back', async ({ neighbour, cable, server }) => {
+  const { page } = await neighbour('Taker', { baseURL: cable.url });
+  const [{ value: refreshToken }] = await page.context().cookies();
+  await button(page, 'Profile').click();
+  cable.set('down');
+  await confirm(page, 'Sign out');
+  await expect(field(page, 'Password')).toBeVisible();
+  await expect(banner(page)).toBeVisible();
+  cable.set('up');
+  await expect.poll(() => page.context().cookies()).toEqual([]);
+  expect((await clientFor(server.url).post('/auth/refresh', { refreshToken })).status).toBe(401);
 });

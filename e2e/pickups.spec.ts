@@ -103,6 +103,17 @@ test('without a socket, polling alone shows the badge within five seconds', asyn
   await expect(button(taker.page, 'Messages, 1 unread')).toBeVisible({ timeout: 5000 });
 });
 
+test('the badge shows on every screen of a member', async ({ neighbour }) => {
+  const { giver, gift } = await handover(neighbour);
+  const campaign = `/campaigns/${(await giver.api.launch()).id}`;
+  const lists = ['/', '/campaigns', '/profile', '/notifications', '/decisions', '/moderation', '/rules'];
+  const forms = ['/give', '/campaigns/new', `${gift}/edit`, `${campaign}/edit`, '/notice'];
+  for (const path of [...lists, ...forms, gift, campaign, `${campaign}/matches`]) {
+    await giver.page.goto(`/app${path}`);
+    await expect(button(giver.page, 'Messages, 1 unread'), path).toBeVisible();
+  }
+});
+
 test('a proposal and a phrase whose replies were lost are each sent once', async ({ neighbour }) => {
   const { taker, thread, chat } = await handover(neighbour);
   const { page, api } = taker;

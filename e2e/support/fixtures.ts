@@ -40,11 +40,11 @@ export async function choosePhotos(page, ...buffers) {
   );
 }
 
-/** Lets the next POST to an address reach the server, and drops its reply. */
+/** Lets the next write to an address reach the server, and drops its reply. */
 export async function loseReply(page, address) {
   let lost = false;
   await page.route(address, async (route) => {
-    if (lost || route.request().method() !== 'POST') return route.fallback();
+    if (lost || route.request().method() === 'GET') return route.fallback();
     lost = true;
     await route.fetch();
     await route.abort();

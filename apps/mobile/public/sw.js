@@ -4,13 +4,26 @@ const APP = '/app/';
 const cacheName = `app-${BUILD.version}`;
 
 self.addEventListener('install', (event) => {
-  const requests = BUILD.files.map((file) => new Request(APP + file, { cache: file.includes('/') ? 'default' : 'reload' }));
-  event.waitUntil(caches.open(cacheName).then((cache) => cache.addAll(requests)).then(() => self.skipWaiting()));
+  const requests = BUILD.files.map(
+    (file) => new Request(APP + file, { cache: file.includes('/') ? 'default' : 'reload' }),
+  );
+  event.waitUntil(
+    caches
+      .open(cacheName)
+      .then((cache) => cache.addAll(requests))
+      .then(() => self.skipWaiting()),
+  );
 });
 
 self.addEventListener('activate', (event) => {
-  const dropOld = (names) => Promise.all(names.filter((name) => name !== cacheName).map((name) => caches.delete(name)));
-  event.waitUntil(caches.keys().then(dropOld).then(() => self.clients.claim()));
+  const dropOld = (names) =>
+    Promise.all(names.filter((name) => name !== cacheName).map((name) => caches.delete(name)));
+  event.waitUntil(
+    caches
+      .keys()
+      .then(dropOld)
+      .then(() => self.clients.claim()),
+  );
 });
 
 async function storedOrFetched(request) {

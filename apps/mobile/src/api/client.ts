@@ -19,6 +19,8 @@ export interface TokenSource {
 interface Options {
   idempotencyKey?: string;
   timeoutMs?: number;
+  /** For a sign-in other than the one that the app shows. */
+  token?: string;
   form?: FormData;
   /** Reads a successful answer that is not JSON. */
   read?(response: Response): Promise<unknown>;
@@ -99,7 +101,8 @@ export async function call<E extends Endpoint>(
   options: Options = {},
 ): Promise<Output<E>> {
   const parts = input as Parts;
-  if (endpoint.access === 'public' || !tokenSource) return send(endpoint, parts, options);
+  if (endpoint.access === 'public' || options.token || !tokenSource)
+    return send(endpoint, parts, options, options.token);
   const token = await tokenSource.getToken();
   try {
     return await send(endpoint, parts, options, token);

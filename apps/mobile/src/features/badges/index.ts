@@ -1,1 +1,2 @@
 export { BadgeButton, useUnread } from './badge-button';
+export { UnreadButton } from './unread-button';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { call, useOnline } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, Heading, Loading, Screen, Stack, space } from '../../ui';
-import { UnreadButton } from '../chat';
+import { UnreadButton } from '../badges';
 import { ReportButton } from '../safety';
 import { useUserId } from '../session';
 import { ShareButton } from '../share';

@@ -7,7 +7,7 @@ import { call, useOnline, usePagedList } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, Row, Screen, SearchField, useSettled } from '../../ui';
 import { List } from '../../ui/list';
-import { UnreadButton } from '../chat';
+import { UnreadButton } from '../badges';
 import { useBrowse } from '../gifts';
 import { PlacePicker, usePlace } from '../places';
 import { CampaignCard } from './campaign-card';

@@ -9,7 +9,7 @@ import { call, type PagedList, usePagedList } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card, Notice, Screen, useSettled } from '../../ui';
 import { List } from '../../ui/list';
-import { UnreadButton } from '../chat';
+import { UnreadButton } from '../badges';
 import { GiftSummary } from '../gifts';
 import { useCampaignText } from './texts';
 

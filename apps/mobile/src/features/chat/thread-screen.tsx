@@ -5,6 +5,7 @@ import { type ComponentType, type ReactNode, use, useMemo } from 'react';
 import { followsThreads, isPassing } from '../../api';
 import { useFormat } from '../../i18n';
 import { Loading, Screen, Text } from '../../ui';
+import { UnreadButton } from '../badges';
 import { ReportButton } from '../safety';
 import { storedFor, useUserId } from '../session';
 import { ChatContext } from './chat-service';
@@ -13,7 +14,6 @@ import { Conversation } from './conversation';
 import { QuickReplies } from './quick-replies';
 import { useText } from './texts';
 import { ThreadHead } from './thread-head';
-import { UnreadButton } from './unread-button';
 
 /** Time alone changes what a thread offers: a proposal passes, or a taker has been quiet for long. */
 const POLL_MS = 60_000;

@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { isPassing, useOnline } from '../../api';
 import { useCommonText, useErrorText } from '../../i18n';
 import { Button, Confirm, Notice, Screen } from '../../ui';
-import { UnreadButton } from '../chat';
+import { UnreadButton } from '../badges';
 import { ADDING_PHOTOS } from '../photos';
 import type { Draft, DraftValues } from './draft';
 import { hasLostPhoto } from './send-draft';

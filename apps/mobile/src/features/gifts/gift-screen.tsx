@@ -7,7 +7,7 @@ import { useOnline } from '../../api';
 import { useFormat } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, Card, Icon, Loading, Notice, Row, Screen, Tag, Text } from '../../ui';
-import { UnreadButton } from '../chat';
+import { UnreadButton } from '../badges';
 import { PushOffer } from '../notifications';
 import { Gallery } from '../photos';
 import { AreaMap, usePlace } from '../places';

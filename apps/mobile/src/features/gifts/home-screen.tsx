@@ -18,8 +18,7 @@ import {
   useColors,
   useSettled,
 } from '../../ui';
-import { BadgeButton } from '../badges';
-import { UnreadButton } from '../chat';
+import { BadgeButton, UnreadButton } from '../badges';
 import { NotificationsButton } from '../notifications';
 import { PlacePicker, usePlace } from '../places';
 import { useBrowse } from './browse-store';

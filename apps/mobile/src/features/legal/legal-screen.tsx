@@ -5,6 +5,7 @@ import { call, useServerInfo } from '../../api';
 import { useLanguage } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card, Heading, Loading, MenuRow, Row, Screen, Segmented, Stack, Text } from '../../ui';
+import { UnreadButton } from '../badges';
 import { useText } from './texts';
 
 /** Each line is a paragraph, or a heading after `#`, or an item after `-`. Nothing else is markup. */
@@ -37,7 +38,7 @@ export function LegalScreen({ navigation }: ScreenProps<'Legal'>): ReactNode {
     queryFn: () => call(serverApi.legal, { query: { language } }),
   });
   return (
-    <Screen title={t('legal')}>
+    <Screen title={t('legal')} headerRight={<UnreadButton />}>
       <Segmented
         label={t('legal')}
         value={page}

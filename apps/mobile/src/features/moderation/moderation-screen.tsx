@@ -5,6 +5,7 @@ import { call, usePagedList } from '../../api';
 import { useFormat } from '../../i18n';
 import { Screen, Segmented, Text, WriteButton } from '../../ui';
 import { List } from '../../ui/list';
+import { UnreadButton } from '../badges';
 import { DecisionCard } from '../safety';
 import { DecisionSheet, type Step } from './decision-sheet';
 import { ReportCard } from './report-card';
@@ -53,7 +54,7 @@ export function ModerationScreen(): ReactNode {
     { subscribed: focused && page === 'log' },
   );
   return (
-    <Screen fixed title={t('moderation')}>
+    <Screen fixed title={t('moderation')} headerRight={<UnreadButton />}>
       <Segmented
         label={t('moderation')}
         value={page}

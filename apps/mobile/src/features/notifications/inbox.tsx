@@ -10,7 +10,7 @@ import { call, refresh, useInFront, useOnline, usePagedList } from '../../api';
 import { useFormat, useLanguage } from '../../i18n';
 import { Card, Screen, Stack, Tag, Text, Touchable } from '../../ui';
 import { List } from '../../ui/list';
-import { BadgeButton, useUnread } from '../badges';
+import { BadgeButton, UnreadButton, useUnread } from '../badges';
 import { Thumbnail } from '../photos';
 import { useText } from './texts';
 
@@ -70,7 +70,7 @@ export function NotificationsScreen(): ReactNode {
     );
   }, [isSeen, upTo]);
   return (
-    <Screen fixed title={t('notifications')}>
+    <Screen fixed title={t('notifications')} headerRight={<UnreadButton />}>
       <List
         list={list}
         empty={t('empty')}

@@ -22,9 +22,8 @@ import {
   useColors,
 } from '../../ui';
 import { SavedSearches } from '../alerts';
-import { useUnread } from '../badges';
+import { UnreadButton, useUnread } from '../badges';
 import { OwnCampaigns } from '../campaigns';
-import { UnreadButton } from '../chat';
 import { useModerationText } from '../moderation';
 import { NotificationSwitches } from '../notifications';
 import { BlockedPeople, useSafetyText } from '../safety';

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { call, usePagedList } from '../../api';
 import { useFormat } from '../../i18n';
 import { Card, EmptyState, Link, Notice, Row, Rows, Screen, Tag, Text } from '../../ui';
+import { UnreadButton } from '../badges';
 import { useSafetyText } from './texts';
 
 export function DecisionCard({
@@ -62,7 +63,7 @@ export function OwnDecisions(): ReactNode {
 
 export function DecisionsScreen(): ReactNode {
   return (
-    <Screen title={useSafetyText()('decisions')}>
+    <Screen title={useSafetyText()('decisions')} headerRight={<UnreadButton />}>
       <OwnDecisions />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { type ReactNode, useState } from 'react';
 import { ApiError, call } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
 import { Chips, EmptyState, Form, Screen, Text } from '../../ui';
+import { UnreadButton } from '../badges';
 import { useSafetyText } from './texts';
 
 const schema = noticeInput.omit({ reason: true });
@@ -23,7 +24,7 @@ export function NoticeScreen({ route }: ScreenProps<'Notice'>): ReactNode {
   const [reason, setReason] = useState<ReportReason>('prohibited');
   const [isSent, setSent] = useState(false);
   return (
-    <Screen title={t('notice')}>
+    <Screen title={t('notice')} headerRight={<UnreadButton />}>
       {isSent ? (
         <EmptyState message={t('reported')} />
       ) : (

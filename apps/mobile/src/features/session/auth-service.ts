@@ -5,8 +5,9 @@ import {
   type SignUpInput,
   type User,
 } from '@free-goods/domain/accounts';
-import { ApiError, call, type TokenSource } from '../../api';
+import { ApiError, call, isPassing, type TokenSource } from '../../api';
 import { tokenVault } from '../../platform/token-vault';
+import { isSignOutOwed, settleSignOut } from './late-sign-out';
 
 export interface AuthService extends TokenSource {
   signUp(input: SignUpInput): Promise<User>;
@@ -36,6 +37,13 @@ export function createAuthService(holder: Holder): AuthService {
     return user;
   }
 
+  async function begin(request: () => Promise<Credentials>): Promise<User> {
+    await settleSignOut();
+    const credentials = await request();
+    await isSignOutOwed.write(undefined);
+    return keep(credentials);
+  }
+
   async function renew(userId: string): Promise<string> {
     try {
       const credentials = await call(accountApi.refresh, {
@@ -55,11 +63,13 @@ export function createAuthService(holder: Holder): AuthService {
   }
 
   return {
-    signUp: async (input) => keep(await call(accountApi.signUp, { body: { ...input, refreshIn } })),
-    signIn: async (input) => keep(await call(accountApi.signIn, { body: { ...input, refreshIn } })),
+    signUp: (input) => begin(() => call(accountApi.signUp, { body: { ...input, refreshIn } })),
+    signIn: (input) => begin(() => call(accountApi.signIn, { body: { ...input, refreshIn } })),
     async signOut() {
       // The device forgets the sign-in even where the server can't be told.
-      await call(accountApi.signOut, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+      await call(accountApi.signOut, {}, { timeoutMs: SIGN_OUT_TIMEOUT_MS }).catch(async (error: unknown) => {
+        if (refreshIn === 'cookie' && isPassing(error)) await isSignOutOwed.write(true);
+      });
     },
     async forget() {
       accessToken = undefined;

@@ -21,6 +21,7 @@ import { clearCaches } from '../../platform/caches';
 import { push } from '../../platform/push';
 import { type AuthService, createAuthService } from './auth-service';
 import { namesStoredFor, stored, storedFor } from './device-storage';
+import { settleSignOut } from './late-sign-out';
 import { keepQueries } from './saved-queries';
 
 const lastUser = stored<User>('user');
@@ -51,6 +52,7 @@ class Session {
   async restore(): Promise<void> {
     const [user, server] = await Promise.all([lastUser.read(), lastServer.read()]);
     if (canChooseServer && server) this.useServer(server);
+    void settleSignOut();
     await (user ? this.enter(user) : this.show(undefined));
   }
 
