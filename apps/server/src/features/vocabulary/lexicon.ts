@@ -6,7 +6,7 @@ import { LINKS, type Link } from './links';
 import { emptySense, type Sense, sensesOf, tokenOf } from './senses';
 
 /** Raise it when a change of the code gives any text other terms. */
-const RULES_VERSION = 1;
+const RULES_VERSION = 2;
 
 /** What a word, or a run of words, can mean in each language that has it. */
 export type Entry = Partial<Record<Language, Sense[]>>;

@@ -1,5 +1,6 @@
 // Decides what each phrase means, by the language of the text around it.
 import { LANGUAGES, type Language } from './goods-file';
+import { findMentions } from './mentions';
 import { isName, type Phrase, phrasesOf } from './phrases';
 import { assignRoles } from './roles';
 import type { Sense } from './senses';
@@ -81,7 +82,12 @@ function read(text: string, choose: Choice): Reading {
   }
   narrowByCues(phrases);
   const isItalian = languages.length === 1 && languages[0] === 'it';
-  assignRoles(phrases, isItalian);
+  // "Doll's chair" reads as "doll chair".
+  assignRoles(
+    phrases.filter(({ words, opensClause }) => opensClause || words[0]?.text !== 's'),
+    isItalian,
+  );
+  findMentions(phrases);
   return { phrases, isItalian };
 }
 

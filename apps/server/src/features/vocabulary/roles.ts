@@ -63,7 +63,7 @@ function denyBackwards(phrases: Phrase[], end: number): void {
     if (kind === 'good') {
       phrase.role = 'without';
       if (kindOf(phrases[index - 1]) !== 'and') return;
-    } else if (kind !== 'article' && kind !== 'and') return;
+    } else if (kind !== 'article' && kind !== 'definite' && kind !== 'and') return;
   }
 }
 
@@ -118,6 +118,7 @@ function afterOther(clause: Clause, phrase: Phrase): Clause {
         isInsideToy,
       };
     case 'with':
+    case 'also':
     case 'lot':
       return { isInsideToy: isInsideToy || (last && gives(last.phrase.senses, TOY)) };
     case 'opening':
@@ -128,19 +129,6 @@ function afterOther(clause: Clause, phrase: Phrase): Clause {
       return parted(isNumber(phrase) ? pending : afterUnknownWord(pending));
     default:
       return parted(pending);
-  }
-}
-
-/** "Guitar strings. I sold the guitar": what an earlier clause only mentioned, a later one does not offer. */
-function keepMentions(phrases: Phrase[]): void {
-  const firstRoles = new Map<string | undefined, Role>();
-  let earlier = new Map(firstRoles);
-  for (const phrase of phrases) {
-    if (phrase.opensClause) earlier = new Map(firstRoles);
-    const [sense] = kindOf(phrase) === 'good' ? phrase.senses : [];
-    if (!sense) continue;
-    if (phrase.role === 'thing' && earlier.get(sense.gives.thing[0]) === 'for') phrase.role = 'for';
-    for (const token of sense.gives.thing) if (!firstRoles.has(token)) firstRoles.set(token, phrase.role);
   }
 }
 
@@ -169,5 +157,4 @@ export function assignRoles(phrases: Phrase[], isItalian: boolean): void {
       clause = afterOther(clause, phrase);
     }
   }
-  keepMentions(phrases);
 }
