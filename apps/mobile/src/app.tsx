@@ -4,19 +4,29 @@ import { type ReactNode, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api';
 import { session } from './features/session';
-import { useLanguage } from './i18n';
+import { LanguageProvider, useLanguage } from './i18n';
 import { Navigator } from './navigation/navigator';
 import { usePlatformLifecycle } from './platform/lifecycle';
+import { ThemeProvider } from './ui';
 
-export function App(): ReactNode {
+function Lifecycle(): ReactNode {
   usePlatformLifecycle(useLanguage());
   useEffect(() => void session.restore(), []);
+  return null;
+}
+
+export function App(): ReactNode {
   return (
-    <SafeAreaProvider>
-      <QueryClientProvider client={queryClient}>
-        <StatusBar style="auto" />
-        <Navigator />
-      </QueryClientProvider>
-    </SafeAreaProvider>
+    <LanguageProvider>
+      <Lifecycle />
+      <ThemeProvider>
+        <SafeAreaProvider>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style="auto" />
+            <Navigator />
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </ThemeProvider>
+    </LanguageProvider>
   );
 }

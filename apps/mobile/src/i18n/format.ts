@@ -1,4 +1,5 @@
 import type { Language, Person, TrackRecord } from '@free-goods/domain/accounts';
+import { roundedKm } from '@free-goods/domain/geo';
 import { deletedUser, locales } from '@free-goods/domain/notifications';
 import { useCommonText } from './common-texts';
 import { useLanguage } from './translations';
@@ -13,6 +14,9 @@ const dateStyles = {
   moment: { ...weekday, ...clock },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Home shows no date, so with these it need not wait for `Intl` to load its tables. */
+const decimalMarks: Record<Language, string> = { en: '.', it: ',', de: ',' };
+
 type DateStyle = keyof typeof dateStyles;
 
 interface Formats extends Record<DateStyle, (iso: string) => string> {
@@ -25,7 +29,6 @@ interface Formats extends Record<DateStyle, (iso: string) => string> {
 const made: Partial<Record<Language, Formats>> = {};
 
 function formatsFor(language: Language): Formats {
-  const number = new Intl.NumberFormat(locales[language], { maximumFractionDigits: 1 });
   const dateIn = (style: DateStyle): ((iso: string) => string) => {
     let format: Intl.DateTimeFormat | undefined;
     return (iso) => {
@@ -40,7 +43,10 @@ function formatsFor(language: Language): Formats {
     month: dateIn('month'),
     weekday: dateIn('weekday'),
     moment: dateIn('moment'),
-    distance: (km) => `${number.format(km)}\u00a0km`,
+    distance(km) {
+      const rounded = roundedKm(km * 1000);
+      return `${rounded || '<\u00a00.1'}\u00a0km`.replace('.', decimalMarks[language]);
+    },
     recent: (iso) => (day(iso) === day(new Date().toISOString()) ? time(iso) : day(iso)),
     name: ({ displayName }) => displayName || deletedUser[language],
   };

@@ -10,6 +10,7 @@ import {
   PledgeThreadCard,
 } from '../features/campaigns';
 import { MessagesScreen, ThreadScreen } from '../features/chat';
+import { eraseDrafts } from '../features/forms';
 import { GiftScreen, GiftThreadCard, HomeScreen } from '../features/gifts';
 import { EditGiftScreen, NewGiftScreen } from '../features/give';
 import { useLiveUpdates } from '../features/live';
@@ -18,7 +19,10 @@ import { NotificationsScreen, usePushes } from '../features/notifications';
 import { useOpenHandoversKept } from '../features/offline';
 import { ProfileScreen, SuspendedScreen } from '../features/profile';
 import { DecisionsScreen } from '../features/safety';
+import { session } from '../features/session';
 import { type ScreenProps, Stack } from './routes';
+
+session.erasers.push(eraseDrafts);
 
 function SubjectCard({ thread }: { thread: Thread }): ReactNode {
   return thread.kind === 'gift' ? <GiftThreadCard thread={thread} /> : <PledgeThreadCard thread={thread} />;
@@ -28,27 +32,28 @@ function ThreadRoute({ route: { params } }: ScreenProps<'Thread'>): ReactNode {
   return <ThreadScreen key={params.id} id={params.id} SubjectCard={SubjectCard} />;
 }
 
+// With `getComponent`, a screen's code first runs when it opens.
 export const screens = (
   <>
-    <Stack.Screen name="Home" component={HomeScreen} />
-    <Stack.Screen name="NewGift" component={NewGiftScreen} />
-    <Stack.Screen name="EditGift" component={EditGiftScreen} />
-    <Stack.Screen name="Gift" component={GiftScreen} />
-    <Stack.Screen name="Campaigns" component={CampaignsScreen} />
-    <Stack.Screen name="NewCampaign" component={NewCampaignScreen} />
-    <Stack.Screen name="EditCampaign" component={EditCampaignScreen} />
-    <Stack.Screen name="Campaign" component={CampaignScreen} />
-    <Stack.Screen name="Matches" component={MatchesScreen} />
-    <Stack.Screen name="Messages" component={MessagesScreen} />
+    <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+    <Stack.Screen name="NewGift" getComponent={() => NewGiftScreen} />
+    <Stack.Screen name="EditGift" getComponent={() => EditGiftScreen} />
+    <Stack.Screen name="Gift" getComponent={() => GiftScreen} />
+    <Stack.Screen name="Campaigns" getComponent={() => CampaignsScreen} />
+    <Stack.Screen name="NewCampaign" getComponent={() => NewCampaignScreen} />
+    <Stack.Screen name="EditCampaign" getComponent={() => EditCampaignScreen} />
+    <Stack.Screen name="Campaign" getComponent={() => CampaignScreen} />
+    <Stack.Screen name="Matches" getComponent={() => MatchesScreen} />
+    <Stack.Screen name="Messages" getComponent={() => MessagesScreen} />
     <Stack.Screen name="Thread" component={ThreadRoute} />
-    <Stack.Screen name="Profile" component={ProfileScreen} />
-    <Stack.Screen name="Notifications" component={NotificationsScreen} />
-    <Stack.Screen name="Decisions" component={DecisionsScreen} />
-    <Stack.Screen name="Moderation" component={ModerationScreen} />
+    <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+    <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+    <Stack.Screen name="Decisions" getComponent={() => DecisionsScreen} />
+    <Stack.Screen name="Moderation" getComponent={() => ModerationScreen} />
   </>
 );
 
-export const suspendedScreens = <Stack.Screen name="Suspended" component={SuspendedScreen} />;
+export const suspendedScreens = <Stack.Screen name="Suspended" getComponent={() => SuspendedScreen} />;
 
 /** What goes on behind whichever screen a member has open. */
 export function Tasks(): ReactNode {

@@ -1,4 +1,5 @@
-import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { createStack } from './create-stack';
 
 export type RootParams = {
   Welcome: undefined;
@@ -28,7 +29,7 @@ export type RootParams = {
   Notice: { link?: string } | undefined;
 };
 
-export const Stack = createNativeStackNavigator<RootParams>();
+export const Stack = createStack<RootParams>();
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 

@@ -4,13 +4,32 @@ import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import { useOnline } from '../api';
 import { Icon, type IconName } from './icon';
 import { choiceKeys } from './keyboard';
 import { Text } from './text';
-import { type ColorName, radius, space, TOUCH_TARGET, useColors } from './theme';
+import { type ColorName, defineStyles, forEachOf, radius, space, TOUCH_TARGET, useColors } from './theme';
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+  centred: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  button: {
+    maxWidth: '100%',
+    borderRadius: radius.control,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  pill: { borderRadius: radius.pill, paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.xs },
+  oneLine: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
+  round: { borderRadius: radius.pill },
+});
+const useGrounds = defineStyles((colors) => forEachOf(colors, (backgroundColor) => ({ backgroundColor })));
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. Nothing can be tapped without one. */
@@ -26,10 +45,7 @@ export function Touchable({ label, style, disabled, ...rest }: TouchableProps): 
       disabled={disabled}
       {...(rest['aria-checked'] !== undefined && choiceKeys)}
       {...rest}
-      style={({ pressed }) => [
-        { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, opacity: disabled ? 0.5 : pressed ? 0.7 : 1 },
-        style,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled, style]}
     />
   );
 }
@@ -54,13 +70,6 @@ export interface ButtonProps extends TouchableProps {
   oneLine?: boolean;
 }
 
-const centred: ViewStyle = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  justifyContent: 'center',
-  gap: space.sm,
-};
-
 export function Button({
   variant = 'primary',
   icon,
@@ -73,21 +82,18 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { ground, ink } = variants[variant];
-  const shape = {
-    borderRadius: pill ? radius.pill : radius.control,
-    paddingHorizontal: pill ? space.md : space.lg,
-    paddingVertical: pill ? space.sm : space.md,
-    gap: pill ? space.xs : space.sm,
-  };
+  const grounds = useGrounds();
   return (
     <Touchable
       {...rest}
       disabled={disabled || busy}
       aria-busy={busy}
       style={[
-        centred,
-        shape,
-        { backgroundColor: colors[ground], maxWidth: '100%', flexShrink: oneLine ? 1 : 0 },
+        styles.centred,
+        styles.button,
+        pill && styles.pill,
+        oneLine && styles.oneLine,
+        grounds[ground],
         style,
       ]}
     >
@@ -101,7 +107,7 @@ export function Button({
         size={pill ? 'small' : 'body'}
         color={ink}
         numberOfLines={oneLine ? 1 : undefined}
-        style={{ flexShrink: 1, textAlign: 'center' }}
+        style={styles.label}
       >
         {rest.label}
       </Text>
@@ -122,7 +128,7 @@ export function IconButton({
   ...rest
 }: TouchableProps & { icon: IconName; color?: ColorName; children?: ReactNode }): ReactNode {
   return (
-    <Touchable {...rest} style={[centred, { borderRadius: radius.pill }, style]}>
+    <Touchable {...rest} style={[styles.centred, styles.round, style]}>
       <Icon name={icon} size={24} color={color} />
       {children}
     </Touchable>

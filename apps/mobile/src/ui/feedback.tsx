@@ -6,22 +6,26 @@ import { Button, type ButtonProps } from './buttons';
 import { Illustration } from './illustration';
 import { Row, Stack } from './layout';
 import { Text } from './text';
-import { radius, space, type Tone, tones, useColors } from './theme';
+import { defineStyles, forEachOf, radius, space, type Tone, tones, useColors } from './theme';
+
+/** Any larger, a badge would hide its icon. */
+const MAX_BADGE_SCALE = 1.3;
+
+const useTagStyles = defineStyles((colors) =>
+  forEachOf(tones, ({ ground }) => ({
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    backgroundColor: colors[ground],
+    borderRadius: radius.control,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+  })),
+);
 
 export function Tag({ label, tone }: { label: string; tone: Tone }): ReactNode {
-  const { ground, ink } = tones[tone];
   return (
-    <View
-      style={{
-        alignSelf: 'flex-start',
-        maxWidth: '100%',
-        backgroundColor: useColors()[ground],
-        borderRadius: radius.control,
-        paddingHorizontal: space.sm,
-        paddingVertical: 2,
-      }}
-    >
-      <Text size="caption" bold color={ink}>
+    <View style={useTagStyles()[tone]}>
+      <Text size="caption" bold color={tones[tone].ink}>
         {label}
       </Text>
     </View>
@@ -45,7 +49,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
         style,
       ]}
     >
-      <Text size="caption" bold color="onAction">
+      <Text size="caption" bold color="onAction" maxFontSizeMultiplier={MAX_BADGE_SCALE}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -31,7 +31,7 @@ import ShieldIcon from 'lucide-react-native/icons/shield';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import UserIcon from 'lucide-react-native/icons/user';
 import XIcon from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type ColorName, useColors } from './theme';
 
 const icons = {
@@ -72,7 +72,7 @@ const icons = {
 
 export type IconName = keyof typeof icons;
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'text',
@@ -83,4 +83,4 @@ export function Icon({
 }): ReactNode {
   const Glyph = icons[name];
   return <Glyph size={size} color={useColors()[color]} aria-hidden />;
-}
+});

@@ -1,9 +1,28 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, type ReactNode, type Ref, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import type { PagedList } from '../api';
 import { EmptyState, Loading } from './feedback';
 import { space } from './theme';
+
+const Pausable = memo(
+  ({ children }: { isPaused: boolean; children: ReactNode }) => children,
+  (_, { isPaused }) => isPaused,
+);
+
+/** FlashList measures all its rows whenever it renders, so this one rests until its screen is in front and painted. */
+export function RecyclingList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode {
+  const isFocused = useIsFocused();
+  const wasFocused = useDeferredValue(isFocused);
+  return (
+    <Pausable isPaused={!(isFocused && wasFocused)}>
+      <FlashList {...props} />
+    </Pausable>
+  );
+}
 
 interface Props<Item> {
   list: PagedList<Item>;
@@ -20,7 +39,7 @@ export function List<Item extends { id: string }>({
   row,
 }: Props<Item>): ReactNode {
   return (
-    <FlashList
+    <RecyclingList
       data={list.items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={{ paddingBottom: space.sm }}>{row(item)}</View>}

@@ -11,6 +11,9 @@ import { Row, Stack } from './layout';
 import { Heading } from './text';
 import { COLUMN_WIDTH, space, useColors } from './theme';
 
+/** Beside four buttons, a larger title would break inside a word. */
+const MAX_TITLE_SCALE = 1.4;
+
 interface Props {
   title: string;
   /** A first screen has no Back. */
@@ -70,6 +73,7 @@ export function Screen({
             ref={focusTarget}
             color={root ? 'action' : 'text'}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
             style={{ flex: 1 }}
           >
             {title}

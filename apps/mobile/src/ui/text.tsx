@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { type ColorName, fontSizes, useColors } from './theme';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { type ColorName, defineStyles, fontSizes, forEachOf } from './theme';
 
 interface Props extends TextProps {
   size?: keyof typeof fontSizes;
@@ -9,25 +9,20 @@ interface Props extends TextProps {
   ref?: Ref<NativeText>;
 }
 
+const sizes = StyleSheet.create(
+  forEachOf(fontSizes, (fontSize) => ({
+    fontSize,
+    fontWeight: fontSize > fontSizes.body ? '600' : '400',
+    lineHeight: Math.round(fontSize * 1.35),
+    // Without a least width, a browser lets one long word push its neighbours off the screen.
+    minWidth: 0,
+  })),
+);
+const weights = StyleSheet.create({ bold: { fontWeight: '600' } });
+const useInks = defineStyles((colors) => forEachOf(colors, (color) => ({ color })));
+
 export function Text({ size = 'body', color = 'text', bold, style, ...rest }: Props): ReactNode {
-  const fontSize = fontSizes[size];
-  const fontWeight = bold || fontSize > fontSizes.body ? '600' : '400';
-  return (
-    <NativeText
-      {...rest}
-      style={[
-        // Without a least width, a browser lets one long word push its neighbours off the screen.
-        {
-          fontSize,
-          fontWeight,
-          lineHeight: Math.round(fontSize * 1.35),
-          color: useColors()[color],
-          minWidth: 0,
-        },
-        style,
-      ]}
-    />
-  );
+  return <NativeText {...rest} style={[sizes[size], useInks()[color], bold && weights.bold, style]} />;
 }
 
 /** Level 1 is the screen's title. */

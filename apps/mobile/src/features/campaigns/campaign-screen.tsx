@@ -1,10 +1,11 @@
 import { type Campaign, campaignApi, campaignLimits } from '@free-goods/domain/campaigns';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { call, useOnline } from '../../api';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button, Heading, Loading, Screen, Stack, space } from '../../ui';
+import { RecyclingList } from '../../ui/list';
 import { UnreadButton } from '../badges';
 import { ReportButton } from '../safety';
 import { useUserId } from '../session';
@@ -83,7 +84,7 @@ function CampaignDetail({ campaign, donate }: { campaign: Campaign; donate: stri
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         ref={list}
         data={rows}
         keyExtractor={({ key }) => key}

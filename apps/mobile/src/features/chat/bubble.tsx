@@ -1,26 +1,38 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, space, Text, useColors } from '../../ui';
+import { defineStyles, radius, space, Text } from '../../ui';
+
+const useStyles = defineStyles(({ actionSoft, line, card }) => ({
+  bubble: {
+    maxWidth: '85%',
+    marginBottom: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  own: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: space.xs,
+    borderColor: actionSoft,
+    backgroundColor: actionSoft,
+  },
+  other: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: space.xs,
+    borderColor: line,
+    backgroundColor: card,
+  },
+  note: { textAlign: 'right' },
+  quietLine: { textAlign: 'center', marginBottom: space.sm },
+}));
 
 export function Bubble({ text, note, own }: { text: string; note: string; own: boolean }): ReactNode {
-  const colors = useColors();
+  const styles = useStyles();
   return (
-    <View
-      style={{
-        alignSelf: own ? 'flex-end' : 'flex-start',
-        maxWidth: '85%',
-        marginBottom: space.sm,
-        paddingHorizontal: space.md,
-        paddingVertical: space.sm,
-        borderRadius: radius.card,
-        borderWidth: 1,
-        [own ? 'borderBottomRightRadius' : 'borderBottomLeftRadius']: space.xs,
-        borderColor: own ? colors.actionSoft : colors.line,
-        backgroundColor: own ? colors.actionSoft : colors.card,
-      }}
-    >
+    <View style={[styles.bubble, own ? styles.own : styles.other]}>
       <Text selectable>{text}</Text>
-      <Text size="caption" color="muted" style={{ textAlign: 'right' }}>
+      <Text size="caption" color="muted" style={styles.note}>
         {note}
       </Text>
     </View>
@@ -29,7 +41,7 @@ export function Bubble({ text, note, own }: { text: string; note: string; own: b
 
 export function QuietLine({ text, bold }: { text: string; bold?: boolean }): ReactNode {
   return (
-    <Text size="small" color="muted" bold={bold} style={{ textAlign: 'center', marginBottom: space.sm }}>
+    <Text size="small" color="muted" bold={bold} style={useStyles().quietLine}>
       {text}
     </Text>
   );

@@ -1,9 +1,9 @@
 import type { Message, Thread } from '@free-goods/domain/chat';
-import { FlashList } from '@shopify/flash-list';
 import { useMutationState } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useFormat, useRecordText } from '../../i18n';
 import { Button, Icon, Loading, Row, space, Touchable } from '../../ui';
+import { RecyclingList } from '../../ui/list';
 import { ReportSheet, useSafetyText } from '../safety';
 import { Bubble, QuietLine } from './bubble';
 import { type Outgoing, sendingKey } from './composer';
@@ -15,10 +15,10 @@ interface LineProps {
   message: Message;
   previous?: Message;
   other: Thread['other'];
-  onReport(): void;
+  onReport(messageId: string): void;
 }
 
-function Line({ message, previous, other, onReport }: LineProps): ReactNode {
+const Line = memo(function Line({ message, previous, other, onReport }: LineProps): ReactNode {
   const safetyText = useSafetyText();
   const format = useFormat();
   const text = useMessageText()(message, other);
@@ -33,7 +33,7 @@ function Line({ message, previous, other, onReport }: LineProps): ReactNode {
           {!own && message.kind === 'text' && (
             <Touchable
               label={safetyText('reportmessage')}
-              onPress={onReport}
+              onPress={() => onReport(message.id)}
               style={{ alignItems: 'center', justifyContent: 'center' }}
             >
               <Icon name="flag" size={14} color="outline" />
@@ -45,7 +45,13 @@ function Line({ message, previous, other, onReport }: LineProps): ReactNode {
       )}
     </>
   );
-}
+});
+
+type Entry = Message | Outgoing;
+
+const keyOf = (entry: Entry): string => ('seq' in entry ? entry.id : entry.key);
+/** The list reuses a row for another of the same type, which then only changes its text. */
+const typeOf = (entry: Entry): string => ('seq' in entry ? `${entry.kind} ${entry.senderId}` : 'outgoing');
 
 export function Conversation({ thread: { id, other, record } }: { thread: Thread }): ReactNode {
   const t = useText();
@@ -76,9 +82,10 @@ export function Conversation({ thread: { id, other, record } }: { thread: Thread
     <>
       <Loading query={query} skeleton={[48, 48]} errorMessage={t('unavailable')} />
       {query.data && (
-        <FlashList
+        <RecyclingList
           data={[...messages, ...outgoing]}
-          keyExtractor={(row) => ('seq' in row ? row.id : row.key)}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{
             startRenderingFromBottom: true,
@@ -86,12 +93,7 @@ export function Conversation({ thread: { id, other, record } }: { thread: Thread
           }}
           renderItem={({ item, index }) =>
             'seq' in item ? (
-              <Line
-                message={item}
-                previous={messages[index - 1]}
-                other={other}
-                onReport={() => setReportedId(item.id)}
-              />
+              <Line message={item} previous={messages[index - 1]} other={other} onReport={setReportedId} />
             ) : (
               <Bubble own text={item.text} note={t('sending')} />
             )

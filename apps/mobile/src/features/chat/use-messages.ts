@@ -53,6 +53,8 @@ export function useMessages(threadId: string): {
       hasLoaded.current = items.length > 0;
       return items;
     },
+    // It compares by position, so an earlier page would have every message compared and copied.
+    structuralSharing: false,
     refetchInterval: pollEvery(POLL_MS),
     subscribed: focused,
   });

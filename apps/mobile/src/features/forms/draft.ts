@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { photoFiles } from '../../platform/photo-files';
 import type { DraftPhoto } from '../photos';
 import type { LocationDraft } from '../places';
-import { namesStoredFor, type Stored, session, storedFor, useUserId } from '../session';
+import { namesStoredFor, type Stored, storedFor, useUserId } from '../session';
 
 import { migrateDrafts } from './earlier-drafts';
 
@@ -52,10 +52,10 @@ async function erase(storage: Stored<Saved<DraftValues>>): Promise<void> {
   for (const { file } of saved?.values.photos ?? []) if (file) await photoFiles.remove(file);
 }
 
-session.erasers.push(async (userId) => {
+export async function eraseDrafts(userId: string): Promise<void> {
   for (const name of await namesStoredFor(userId))
     if (name.startsWith(NAME_PREFIX)) await erase(storedFor(userId, name));
-});
+}
 
 /** A form's values, kept on the device until they are sent or discarded. */
 export class Draft<Values extends DraftValues> {

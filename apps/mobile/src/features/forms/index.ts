@@ -1,4 +1,4 @@
-export { type Draft, useDraft } from './draft';
+export { type Draft, eraseDrafts, useDraft } from './draft';
 export { DraftScreen } from './draft-screen';
 export type { Subject } from './send-draft';
 export { useDraftForm } from './use-draft-form';

@@ -1,10 +1,11 @@
 import type { Gift, GiftArea } from '@free-goods/domain/gifts';
-import { FlashList } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../i18n';
 import { Card, EmptyState, Loading, Row, Stack, space, Tag, Text, Touchable } from '../../ui';
+import { RecyclingList } from '../../ui/list';
 import { AlertOffer } from '../alerts';
 import { Thumbnail } from '../photos';
 import { useUserId } from '../session';
@@ -18,6 +19,12 @@ const GIVE_BUTTON_CLEARANCE = 112;
 /** Past this scale, half a phone's width holds less than a word. */
 const LARGE_TEXT = 1.5;
 
+const styles = StyleSheet.create({
+  cell: { flex: 1, margin: space.xs },
+  card: { flex: 1, padding: 0, gap: 0 },
+  caption: { padding: space.md },
+});
+
 function GiftCard({ gift }: { gift: Gift }): ReactNode {
   const t = useGiftText();
   const format = useFormat();
@@ -28,11 +35,11 @@ function GiftCard({ gift }: { gift: Gift }): ReactNode {
     <Touchable
       label={`${gift.description}, ${where}, ${t(gift.condition)}`}
       onPress={() => open(gift)}
-      style={{ flex: 1, margin: space.xs }}
+      style={styles.cell}
     >
-      <Card style={{ flex: 1, padding: 0, gap: 0 }}>
+      <Card style={styles.card}>
         <Thumbnail photoKey={gift.photos[0]} />
-        <Stack gap="xs" style={{ padding: space.md }}>
+        <Stack gap="xs" style={styles.caption}>
           <Text size="small" bold numberOfLines={2}>
             {gift.description}
           </Text>
@@ -52,6 +59,9 @@ function GiftCard({ gift }: { gift: Gift }): ReactNode {
   );
 }
 
+// A new function would have the list draw every card again.
+const drawCard: ListRenderItem<Gift> = ({ item }) => <GiftCard gift={item} />;
+
 function useColumns(): number {
   const { width, fontScale } = useWindowDimensions();
   const fitting = Math.floor(Math.min(width, GRID_WIDTH) / (CARD_WIDTH * fontScale));
@@ -65,11 +75,11 @@ export function GiftGrid({ area }: { area: GiftArea }): ReactNode {
   const columns = useColumns();
   return (
     <View style={{ flex: 1, marginHorizontal: -space.xs }}>
-      <FlashList
+      <RecyclingList
         data={gifts.items}
         numColumns={columns}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <GiftCard gift={item} />}
+        renderItem={drawCard}
         onEndReached={gifts.loadMore}
         refreshing={pull.isPending}
         onRefresh={() => pull.mutate()}

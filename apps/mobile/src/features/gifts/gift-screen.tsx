@@ -1,7 +1,7 @@
 import { distanceMetres, publicPoint, roundedKm } from '@free-goods/domain/geo';
 import type { Gift } from '@free-goods/domain/gifts';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useOnline } from '../../api';
 import { useFormat } from '../../i18n';
@@ -70,6 +70,8 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
   const query = useGift(route.params.id);
   const gift = query.data;
   const online = useOnline();
+  // The photo, the words and the next step answer the tap. The rest follows a frame later.
+  const isPainted = useDeferredValue(true, false);
   const isOwn = gift?.ownerId === useUserId();
   const canOfferAgain = isOwn && gift?.state === 'withdrawn' && !gift.hidden;
   const isFresh = isOwn && route.params.justPublished && gift?.state === 'available';
@@ -112,7 +114,7 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
     </>
   );
   return (
-    <Screen title={t('gift')} headerRight={links} footer={footer}>
+    <Screen title={t('gift')} headerRight={isPainted && links} footer={footer}>
       <Loading query={query} skeleton={[270, 56, 120]} />
       {gift && (
         <>
@@ -127,7 +129,7 @@ export function GiftScreen({ navigation, route }: ScreenProps<'Gift'>): ReactNod
           <Text selectable size={gift.description.length <= TITLE_LENGTH ? 'heading' : 'body'}>
             {gift.description}
           </Text>
-          <Facts gift={gift} />
+          {isPainted && <Facts gift={gift} />}
           {!isIdle && <GiftActions key={gift.id} gift={gift} only={['edit', 'cancel', 'withdraw']} />}
         </>
       )}

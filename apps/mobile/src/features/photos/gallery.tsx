@@ -1,27 +1,30 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { photoUrl } from '../../api';
 import { useCommonText } from '../../i18n';
-import { IconButton, radius, space, Tag, Touchable, useColors } from '../../ui';
+import { COLUMN_WIDTH, IconButton, radius, space, Tag, Touchable, useColors } from '../../ui';
 import { useText } from './texts';
+
+const MAX_HEIGHT = 420;
 
 export function Gallery({ photoKeys }: { photoKeys: string[] }): ReactNode {
   const t = useText();
   const common = useCommonText();
   const colors = useColors();
-  const { top } = useSafeAreaInsets();
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const { top, left, right } = useSafeAreaInsets();
+  // The column's width stands in until it is measured, so that the screen's first frame has the photo.
+  const column = Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH) - 2 * space.lg;
+  const [width, setWidth] = useState(column);
+  const height = Math.min(width * 0.75, MAX_HEIGHT);
   const [enlarged, setEnlarged] = useState<string>();
   const total = photoKeys.length;
   return (
     <View
-      onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
       style={{
-        width: '100%',
-        aspectRatio: 4 / 3,
-        maxHeight: 420,
+        height,
         borderRadius: radius.card,
         overflow: 'hidden',
         backgroundColor: colors.sunken,
@@ -33,7 +36,7 @@ export function Gallery({ photoKeys }: { photoKeys: string[] }): ReactNode {
             key={key}
             label={t('enlarge', { number: index + 1, total })}
             onPress={() => setEnlarged(key)}
-            style={size}
+            style={{ width, height }}
           >
             <Image
               accessibilityLabel=""

@@ -1,7 +1,7 @@
 import { type Language, languages } from '@free-goods/domain/accounts';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { createContext, type ReactNode, use, useSyncExternalStore } from 'react';
+import { deviceLanguages } from '../platform/languages';
 
 type Placeholders<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
   ? Name | Placeholders<Rest>
@@ -28,14 +28,11 @@ type Translate<T extends Texts> = <Key extends keyof T & string>(
   ...values: Values<T[Key]['en']>
 ) => string;
 
-function asLanguage(code: string | null): Language | undefined {
+function asLanguage(code: unknown): Language | undefined {
   return languages.find((language) => language === code);
 }
 
-const deviceLanguage =
-  getLocales()
-    .map((locale) => asLanguage(locale.languageCode))
-    .find(Boolean) ?? 'en';
+const deviceLanguage = deviceLanguages().map(asLanguage).find(Boolean) ?? 'en';
 
 const i18n = createInstance();
 // React draws every value as text, so escaping would show as entities.
@@ -47,24 +44,40 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Registers a feature's texts, each in all three languages, and returns the hook that reads them. */
+const LanguageContext = createContext(deviceLanguage);
+
+function watchLanguage(notify: () => void): () => void {
+  i18n.on('languageChanged', notify);
+  return () => i18n.off('languageChanged', notify);
+}
+
+export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
+  const language = useSyncExternalStore(watchLanguage, () => asLanguage(i18n.language) ?? 'en');
+  return <LanguageContext value={language}>{children}</LanguageContext>;
+}
+
+export function useLanguage(): Language {
+  return use(LanguageContext);
+}
+
+/** Takes a feature's texts, each in all three languages, and returns the hook that reads them. */
 export function defineTexts<const T extends Texts>(
   namespace: string,
   texts: T & Checked<T>,
 ): () => Translate<T> {
-  for (const language of languages) {
+  const translators: Partial<Record<Language, Translate<T>>> = {};
+  function translatorInto(language: Language): Translate<T> {
     const bundle = Object.entries<Texts[string]>(texts).map(([key, text]) => [key, text[language]]);
-    i18n.addResourceBundle(language, namespace, Object.fromEntries(bundle));
+    const t = i18n
+      .addResourceBundle(language, namespace, Object.fromEntries(bundle))
+      .getFixedT(language, namespace);
+    return (key, ...[values]) => (values ? t(key, { replace: values }) : texts[key][language]);
   }
   return function useTexts() {
-    const { t } = useTranslation(namespace, { i18n });
-    return (key, ...[values]) => t(key, { replace: values });
+    const language = useLanguage();
+    translators[language] ??= translatorInto(language);
+    return translators[language];
   };
-}
-
-export function useLanguage(): Language {
-  useTranslation(undefined, { i18n, useSuspense: false });
-  return asLanguage(i18n.language) ?? 'en';
 }
 
 export function setLanguage(language: Language): void {

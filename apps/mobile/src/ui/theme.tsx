@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { createContext, type ReactNode, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 const light = {
   ground: '#FAF6EE',
@@ -55,6 +56,34 @@ export const tones: Record<Tone, { ground: ColorName; ink: ColorName }> = {
   danger: { ground: 'dangerSoft', ink: 'danger' },
 };
 
+const ColorsContext = createContext(light);
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  return <ColorsContext value={useColorScheme() === 'dark' ? dark : light}>{children}</ColorsContext>;
+}
+
 export function useColors(): Record<ColorName, string> {
-  return useColorScheme() === 'dark' ? dark : light;
+  return use(ColorsContext);
+}
+
+/** For what a screen draws many times: a browser sets a style sheet's class much faster than an inline style. */
+export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (colors: Record<ColorName, string>) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const sheets: { light?: Styles; dark?: Styles } = {};
+  return function useStyles() {
+    const colors = useColors();
+    const scheme = colors === dark ? 'dark' : 'light';
+    sheets[scheme] ??= StyleSheet.create(make(colors));
+    return sheets[scheme];
+  };
+}
+
+/** One style for each step of a scale. */
+export function forEachOf<Name extends string, Value, const Style>(
+  scale: Record<Name, Value>,
+  style: (value: Value) => Style,
+): Record<Name, Style> {
+  const styles = Object.entries<Value>(scale).map(([name, value]) => [name, style(value)]);
+  return Object.fromEntries(styles);
 }
