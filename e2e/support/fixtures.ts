@@ -33,7 +33,7 @@ export async function confirm(page, label) {
 
 export async function choosePhotos(page, ...buffers) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photos').click();
+  await button(page, /^Choose (a photo|photos)$/).click();
   const files = buffers.length > 0 ? buffers : [await drawing()];
   await (await chooser).setFiles(
     files.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),

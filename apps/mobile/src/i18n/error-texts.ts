@@ -34,9 +34,9 @@ export const useErrorTexts = defineTexts('errors', {
     de: 'Das ist dein eigenes Geschenk.',
   },
   NOT_FOUND: {
-    en: "This doesn't exist, or not any more.",
-    it: 'Non esiste, o non esiste più.',
-    de: 'Das gibt es nicht oder nicht mehr.',
+    en: "This doesn't exist, or not any more. Go back to see what is there now.",
+    it: 'Non esiste, o non esiste più. Torna indietro per vedere che cosa c’è ora.',
+    de: 'Das gibt es nicht oder nicht mehr. Geh zurück und sieh nach, was es jetzt gibt.',
   },
   EMAIL_IN_USE: {
     en: 'This e-mail is already in use',

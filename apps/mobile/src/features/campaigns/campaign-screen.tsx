@@ -145,7 +145,7 @@ export function CampaignScreen({ route: { params } }: ScreenProps<'Campaign'>): 
       headerRight={links}
       footer={campaign?.actions.includes('edit') && <OwnerBar key={campaign.id} id={campaign.id} />}
     >
-      <Loading query={query} skeleton={[48, 56, 200]} />
+      <Loading query={query} skeleton={[270, 40, 56, 120]} />
       {campaign && <CampaignDetail key={campaign.id} campaign={campaign} donate={params.donate} />}
     </Screen>
   );

@@ -154,9 +154,9 @@ export const useCampaignText = defineTexts('campaigns', {
   },
   search: { en: 'Search campaigns', it: 'Cerca tra le campagne', de: 'Kampagnen suchen' },
   noMatch: {
-    en: 'No campaign matches “{{search}}”.',
-    it: 'Nessuna campagna corrisponde a «{{search}}».',
-    de: 'Keine Kampagne passt zu „{{search}}“.',
+    en: 'No campaign matches “{{search}}”. Try another word or another filter.',
+    it: 'Nessuna campagna corrisponde a «{{search}}». Prova un’altra parola o un altro filtro.',
+    de: 'Keine Kampagne passt zu „{{search}}“. Versuch ein anderes Wort oder einen anderen Filter.',
   },
   matches: {
     en: 'Gifts nearby that fit',

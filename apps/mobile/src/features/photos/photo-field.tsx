@@ -143,7 +143,7 @@ export function PhotoField({ label, max, photos, onChange, missing, sending }: P
           <Button
             variant="secondary"
             icon="image"
-            label={t('library')}
+            label={t(max > 1 ? 'library' : 'libraryOne')}
             disabled={sending}
             busy={adding.isPending}
             onPress={() => choosePhotos(room).then(receive)}

@@ -7,6 +7,7 @@ export const useText = defineTexts('photos', {
     de: 'Foto {{number}} von {{total}} vergrößern',
   },
   photo: { en: 'Photo', it: 'Foto', de: 'Foto' },
+  libraryOne: { en: 'Choose a photo', it: 'Scegli una foto', de: 'Foto wählen' },
   library: { en: 'Choose photos', it: 'Scegli foto', de: 'Fotos wählen' },
   camera: { en: 'Take photo', it: 'Scatta foto', de: 'Foto machen' },
   remove: {

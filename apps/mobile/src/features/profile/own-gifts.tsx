@@ -38,7 +38,11 @@ export function OwnGifts(): ReactNode {
       {unsettled ? (
         <Loading query={unsettled} skeleton={[96]} />
       ) : (
-        filled.length === 0 && <Text color="muted">{t('noGifts')}</Text>
+        filled.length === 0 && (
+          <Text size="small" color="muted">
+            {t('noGifts')}
+          </Text>
+        )
       )}
     </Stack>
   );
