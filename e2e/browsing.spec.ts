@@ -22,6 +22,42 @@ test('search, radius and town narrow the list', async ({ neighbour }) => {
   await expect(shown(page, 'Nothing matches “oelrad”')).toBeVisible();
 });
 
+test('a finger scrolls Home, which keeps its place under a gift and catches up on the way back', async ({
+  neighbour,
+}) => {
+  const giver = await neighbour('Giver');
+  const publish = (number) =>
+    giver.api.publish({
+      description: `Vase ${number} from a flea market`,
+      location: { lat: 46.01 + number * 0.005, lng: 8.96, town: 'Lugano' },
+    });
+  for (let number = 1; number <= 13; number++) await publish(number);
+  const last = await publish(14);
+  const { page } = await neighbour('Taker');
+  await expect(card(page, 'Vase 1 from')).toBeInViewport();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setTouchEmulationEnabled', { enabled: true });
+  const touch = (type, y) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: 100, y }] : [] });
+  await expect(async () => {
+    await touch('touchStart', 650);
+    for (let y = 600; y >= 300; y -= 50) await touch('touchMove', y);
+    await touch('touchEnd');
+    await expect(card(page, 'Vase 14')).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+
+  await card(page, 'Vase 13').click();
+  await expect(button(page, 'Reserve')).toBeVisible();
+  await expect(card(page, 'Vase 14')).toHaveCount(0);
+  await giver.api.patch(`/gifts/${last.id}`, {
+    version: last.version,
+    description: 'Jug from a flea market',
+  });
+  await button(page, 'Back').click();
+  await expect(card(page, 'Vase 13')).toBeInViewport();
+  await expect(card(page, 'Jug')).toBeInViewport({ timeout: 25_000 });
+});
+
 test('when tiles fail, Home shows the list, and the map still opens with pins and towns', async ({
   neighbour,
 }) => {

@@ -61,7 +61,7 @@ export async function createServer(
     db,
     lists,
     photoStore: sparingBackups(openPhotoStore(settings), db, clock),
-    mailer: createMailer(settings, log),
+    mailer: await createMailer(settings, log),
     signals: await openSignals(settings.databaseUrl, log),
   };
   for (const prepare of preparations) await prepare(services);

@@ -1,4 +1,3 @@
-import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
 import { SECOND } from './clock';
 import type { Settings } from './settings';
@@ -18,8 +17,9 @@ export interface Mailer {
 
 const TIMEOUT = 20 * SECOND;
 
-export function createMailer({ mail }: Settings, log: Logger): Mailer | undefined {
+export async function createMailer({ mail }: Settings, log: Logger): Promise<Mailer | undefined> {
   if (!mail) return undefined;
+  const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: mail.smtpUrl,
     connectionTimeout: TIMEOUT,

@@ -2,7 +2,7 @@
 // One can be lost, so nothing may depend on it alone.
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from './clock';
 import { newId } from './ids';
@@ -31,6 +31,7 @@ async function relayThroughPostgres(
   log: Logger,
   deliver: (signal: Signal) => void,
 ): Promise<Relay> {
+  const { Client } = await import('pg');
   const origin = newId();
   const closing = new AbortController();
   let client: pg.Client | undefined;
@@ -48,7 +49,7 @@ async function relayThroughPostgres(
   }
 
   async function connect(): Promise<void> {
-    const fresh = new pg.Client({
+    const fresh = new Client({
       connectionString: url,
       application_name: 'free-goods signals',
       keepAlive: true,

@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
-import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 import { bringUpToDate, versionOf } from './versions';
@@ -43,7 +42,9 @@ export async function connectDatabase(
   const { databaseUrl, dataDir } = settings;
   const none = 'there is none. Only `serve` and `restore` create one.';
   if (!databaseUrl && !create && !existsSync(sqlitePath(settings))) throw failure(settings, none);
-  const dialect = databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(sqlitePath(settings));
+  const dialect = databaseUrl
+    ? (await import('./postgres')).postgresDialect(databaseUrl, log)
+    : sqliteDialect(sqlitePath(settings));
   const db = new Kysely<Tables>({ dialect });
   try {
     if (!databaseUrl) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
