@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import { Command } from 'commander';
 import { addBackupCommands } from './backup/commands';
 import { readSettings } from './infra/settings';
-import { serve } from './serve';
 import { addUserCommands } from './user-commands';
 
 if (existsSync('.env')) process.loadEnvFile();
@@ -15,7 +14,7 @@ const program = new Command('free-goods').description(
 program
   .command('serve')
   .description('serve the API and the web app on one port; creates the database, or brings it up to date')
-  .action(() => serve(readSettings(process.env)));
+  .action(async () => (await import('./serve')).serve(readSettings(process.env)));
 
 addBackupCommands(program);
 addUserCommands(program);

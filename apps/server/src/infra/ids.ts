@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 export function newId(): string {
   return randomBytes(12).toString('hex');
@@ -9,5 +9,5 @@ export function newSecret(): string {
 }
 
 export function digest(data: string | Buffer): string {
-  return createHash('sha256').update(data).digest('base64url');
+  return hash('sha256', data, 'base64url');
 }

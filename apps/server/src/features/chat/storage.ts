@@ -33,6 +33,6 @@ export async function storeMessage(
   message: NewMessage,
 ): Promise<{ seq: number; memberIds: string[] }> {
   const { seq } = await takeNextSeq(db, message);
-  await insertMessage(db, { ...message, seq });
+  await insertMessage(db, { seq, ...message });
   return { seq, memberIds: (await countForMembers(db, message)).map(({ user_id }) => user_id) };
 }

@@ -59,7 +59,7 @@ export interface Filter {
 }
 
 export function ringAround(centre: Point, metres: number, userId: string): Ring {
-  return { ...boxAround(centre, metres), ...toVector(centre), reach: squaredChordOfMetres(metres), userId };
+  return { userId, reach: squaredChordOfMetres(metres), ...boxAround(centre, metres), ...toVector(centre) };
 }
 
 /** The index rows of the gifts that pass a filter within a circle. A gift can have several. */
@@ -108,7 +108,7 @@ export async function findNearest(
     const reach = Math.min(radius, start + width);
     const found = await nearestIn(
       db,
-      { ...ringAround(query, reach, viewer.userId), rank, id, wanted },
+      { rank, id, wanted, ...ringAround(query, reach, viewer.userId) },
       filter,
     );
     const farthest = found[wanted - 1];

@@ -8,23 +8,27 @@ import { blockBetween, ensureVisible, type Onlooker } from '../blocks';
 import { searchFor } from '../search';
 import { explainerOf, type IndexedText } from '../vocabulary';
 import { type Circle, findNearest } from './nearby';
-import { giftView, type NamedGiftRow, viewColumns } from './views';
+import { giftView, type NamedGiftRow, offerColumns, reservationColumns } from './views';
 
-function namedGifts(db: Db) {
+function offers(db: Db) {
   return db
     .selectFrom('gifts')
     .innerJoin('users as owner', 'owner.id', 'owner_id')
+    .select([...offerColumns, 'owner.display_name as owner_name']);
+}
+
+function namedGifts(db: Db) {
+  return offers(db)
     .leftJoin('users as taker', 'taker.id', 'reserved_by')
-    .select(viewColumns)
-    .select(['owner.display_name as owner_name', 'taker.display_name as taker_name']);
+    .select([...reservationColumns, 'taker.display_name as taker_name']);
 }
 
 const selectGift = preparedOne(
   (db, { id }: { id: string }) => namedGifts(db).select(['terms', 'names']).where('gifts.id', '=', id),
   () => new Refusal('NOT_FOUND'),
 );
-const selectGifts = prepared((db, { ids }: { ids: string[] }, withTerms: boolean) =>
-  namedGifts(db)
+const selectOffers = prepared((db, { ids }: { ids: string[] }, withTerms: boolean) =>
+  offers(db)
     .$if(withTerms, (gifts) => gifts.select(['terms', 'names']))
     .where(isAnyOf(db, 'gifts.id', ids)),
 );
@@ -61,21 +65,21 @@ export async function listFitting(
   const nearest = [...found.values()].sort((a, b) => a.rank - b.rank || (a.id < b.id ? -1 : 1));
   const { items, nextCursor } = toPage(nearest, query.limit, (place) => place);
   const ids = items.map(({ id }) => id);
-  const rows = await selectGifts(
+  const rows = await selectOffers(
     db,
     { ids },
     searches.some((search) => search.length > 0),
   );
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const gifts = ids.flatMap((id) => {
+  const gifts = ids.map((id) => {
     const row = rowsById.get(id);
     // It may have been reserved between the two queries.
-    if (row?.state !== 'available' || row.sanctions > 0) return [];
+    if (row?.state !== 'available' || row.sanctions > 0) return undefined;
     const { description, terms, names = '' } = row;
     const gift = giftView(row, viewer.userId, query);
     return terms === undefined ? gift : Object.assign(gift, explain({ description, terms, names }));
   });
-  return { items: gifts, nextCursor };
+  return { items: gifts.filter((gift) => gift !== undefined), nextCursor };
 }
 
 export function listNearby(db: Db, viewer: Onlooker, query: GiftArea & PageQuery): Promise<Page<Gift>> {

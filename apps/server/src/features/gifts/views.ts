@@ -4,8 +4,8 @@ import { toIso } from '../../infra/clock';
 import { locationView } from '../../infra/locations';
 import type { GiftRow } from './storage';
 
-/** All but the columns for searching, which are most of a row. */
-export const viewColumns = [
+/** What the view of an available gift needs. A list is much quicker for each column that it leaves out. */
+export const offerColumns = [
   'gifts.id',
   'owner_id',
   'photos',
@@ -17,10 +17,6 @@ export const viewColumns = [
   'street',
   'house_number',
   'state',
-  'reserved_by',
-  'reserved_at',
-  'collected_at',
-  'thread_id',
   'version',
   'gifts.sanctions',
   'asked_at',
@@ -28,8 +24,12 @@ export const viewColumns = [
   'updated_at',
 ] as const;
 
-type ViewedRow = Omit<GiftRow, 'terms' | 'names'>;
-export type NamedGiftRow = ViewedRow & { owner_name: string; taker_name: string | null };
+export const reservationColumns = ['reserved_by', 'reserved_at', 'collected_at', 'thread_id'] as const;
+
+type ReservationRow = Pick<GiftRow, (typeof reservationColumns)[number]>;
+type OfferRow = Omit<GiftRow, 'terms' | 'names' | keyof ReservationRow>;
+export type NamedGiftRow = OfferRow & ReservationRow & { owner_name: string; taker_name: string | null };
+type ViewedRow = OfferRow & { owner_name: string } & Partial<NamedGiftRow>;
 
 type Reservation = Pick<Gift, 'reservedBy' | 'taker' | 'reservedAt' | 'collectedAt' | 'threadId'>;
 
@@ -41,29 +41,29 @@ const noReservation: Reservation = {
   threadId: null,
 };
 
-export function factsOf(row: ViewedRow): GiftFacts {
+export function factsOf(row: OfferRow & Partial<ReservationRow>): GiftFacts {
   return {
     ownerId: row.owner_id,
-    reservedBy: row.reserved_by,
+    reservedBy: row.reserved_by ?? null,
     state: row.state,
-    collectedAt: row.collected_at,
+    collectedAt: row.collected_at ?? null,
     version: row.version,
     isHidden: row.sanctions > 0,
   };
 }
 
-function reservationView(row: NamedGiftRow): Reservation {
-  if (row.reserved_by === null || row.taker_name === null || row.reserved_at === null) return noReservation;
+function reservationView(row: ViewedRow): Reservation {
+  if (!row.reserved_by || !row.reserved_at) return noReservation;
   return {
     reservedBy: row.reserved_by,
-    taker: { id: row.reserved_by, displayName: row.taker_name },
+    taker: { id: row.reserved_by, displayName: row.taker_name ?? '' },
     reservedAt: toIso(row.reserved_at),
-    collectedAt: row.collected_at === null ? null : toIso(row.collected_at),
-    threadId: row.thread_id,
+    collectedAt: row.collected_at ? toIso(row.collected_at) : null,
+    threadId: row.thread_id ?? null,
   };
 }
 
-export function giftView(row: NamedGiftRow, viewerId: string, position?: Point): Gift {
+export function giftView(row: ViewedRow, viewerId: string, position?: Point): Gift {
   const facts = factsOf(row);
   const role = roleOf(facts, viewerId);
   const reservation = role === 'neighbour' ? noReservation : reservationView(row);
@@ -80,7 +80,6 @@ export function giftView(row: NamedGiftRow, viewerId: string, position?: Point):
     distanceKm: position
       ? roundedKm(distanceMetres(position, role === 'giver' ? publicPoint(row) : location))
       : null,
-
     state: row.state,
     version: row.version,
     hidden: row.sanctions > 0 || undefined,

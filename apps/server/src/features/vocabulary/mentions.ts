@@ -1,5 +1,6 @@
 // What a text says after its offer often names things that stay behind.
 import { isNumber, kindOf, type Phrase } from './phrases';
+import type { Role } from './senses';
 
 function clausesOf(phrases: Phrase[]): Phrase[][] {
   const clauses: Phrase[][] = [];

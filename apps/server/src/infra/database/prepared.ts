@@ -40,7 +40,8 @@ export function prepared<Values extends object, Row, Variant = void>(
     const parameters = query.parameters.map((part) =>
       part instanceof Slot ? (values[part.name as keyof Values] ?? null) : part,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const { sql, query: tree, queryId } = query;
+    return (await db.executeQuery<Row>({ sql, query: tree, queryId, parameters })).rows;
   };
 }
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { Refusal } from '@free-goods/domain/api';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { MINUTE } from '../clock';
 import type { Services } from '../services';
 import type { Authenticate } from './callers';
@@ -47,11 +47,17 @@ export async function createApp(
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(new Refusal('NOT_FOUND'), request, reply));
   acceptEmptyJson(app);
+  // Made once: @fastify/helmet would make it again for each request.
+  const addSecurityHeaders = helmet({
+    contentSecurityPolicy: false,
+    frameguard: { action: 'deny' },
+    strictTransportSecurity: settings.isHttps && { includeSubDomains: false },
+  });
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-request-id', request.id);
     // Pages replace this policy with their own.
     reply.header('content-security-policy', "default-src 'none'; frame-ancestors 'none'");
-    done();
+    addSecurityHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
     const ms = Math.round(elapsedTime * 10) / 10;
@@ -59,11 +65,6 @@ export async function createApp(
     done();
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: false,
-    frameguard: { action: 'deny' },
-    strictTransportSecurity: settings.isHttps && { includeSubDomains: false },
-  });
   await app.register(cookie);
   await app.register(multipart);
   await app.register(swagger, {

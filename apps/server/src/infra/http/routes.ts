@@ -38,7 +38,7 @@ export function route<E extends Endpoint>(
       handler: (request, reply) => {
         const { caller, params, query, body } = request;
         // Fastify has checked each part against the endpoint's schema.
-        return handle(services, { ...caller, params, query, body, request, reply } as Call<E>);
+        return handle(services, { params, query, body, request, reply, ...caller } as Call<E>);
       },
     });
   };
