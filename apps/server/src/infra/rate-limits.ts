@@ -1,6 +1,6 @@
 import { Refusal } from '@free-goods/domain/api';
 import { SECOND } from './clock';
-import { type Db, lockName } from './database';
+import { type Db, lockName, prepared, type Tables } from './database';
 import { digest } from './ids';
 import type { Chore, Write } from './services';
 
@@ -16,26 +16,30 @@ function keyOf(limit: RateLimit, subject: string): string {
   return digest(`${limit.name} ${subject}`);
 }
 
-export async function spend({ db, now, settings }: Write, limit: RateLimit, subject: string): Promise<void> {
-  if (!settings.rateLimits) return;
-  const key = keyOf(limit, subject);
-  await lockName(db, key);
-  const blocking = await db
+const selectBlocking = prepared((db, { key, now }: { key: string; now: number }, count: number) =>
+  db
     .selectFrom('rate_uses')
     .select('expires_at')
     .where('key', '=', key)
     .where('expires_at', '>', now)
     .orderBy('expires_at', 'desc')
     .limit(1)
-    .offset(limit.count - 1)
-    .executeTakeFirst();
+    .offset(count - 1),
+);
+
+const insertUse = prepared((db, { key, expires_at }: Tables['rate_uses']) =>
+  db.insertInto('rate_uses').values({ key, expires_at }),
+);
+
+export async function spend({ db, now, settings }: Write, limit: RateLimit, subject: string): Promise<void> {
+  if (!settings.rateLimits) return;
+  const key = keyOf(limit, subject);
+  await lockName(db, key);
+  const [blocking] = await selectBlocking(db, { key, now }, limit.count);
   if (blocking) {
     throw new Refusal('RATE_LIMITED', { retryAfterSeconds: Math.ceil((blocking.expires_at - now) / SECOND) });
   }
-  await db
-    .insertInto('rate_uses')
-    .values({ key, expires_at: now + limit.windowMs })
-    .execute();
+  await insertUse(db, { key, expires_at: now + limit.windowMs });
 }
 
 export async function forgive(db: Db, limit: RateLimit, subject: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { invalidField, MAX_INTEGER, type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
 import type { Message, MessagesQuery, Thread } from '@free-goods/domain/chat';
 import { sql } from 'kysely';
-import { type Db, preparedOne } from '../../infra/database';
+import { type Db, prepared, preparedOne } from '../../infra/database';
 import { mapPage, newestFirst, readCursor, toPage } from '../../infra/paging';
 import { blockBetween } from '../blocks';
 import { type Membership, messageView, type Reader, threadView } from './views';
@@ -89,6 +89,18 @@ function rangeOf({ cursor, after, before }: MessagesQuery): Pick<MessagesQuery, 
   return place.id === 'after' ? { after: place.rank, before } : { before: place.rank };
 }
 
+const selectMessages = prepared(
+  (db, range: { threadId: string; after: number; before: number; wanted: number }, order: 'asc' | 'desc') =>
+    db
+      .selectFrom('messages')
+      .selectAll()
+      .where('thread_id', '=', range.threadId)
+      .where('seq', '>', range.after)
+      .where('seq', '<', range.before)
+      .orderBy('seq', order)
+      .limit(range.wanted),
+);
+
 export async function listMessages(
   db: Db,
   userId: string,
@@ -98,15 +110,8 @@ export async function listMessages(
   const reading = await loadMembership(db, userId, threadId);
   const { after, before } = rangeOf(query);
   const forwards = after !== undefined;
-  const rows = await db
-    .selectFrom('messages')
-    .selectAll()
-    .where('thread_id', '=', threadId)
-    .where('seq', '>', after ?? 0)
-    .where('seq', '<', before ?? MAX_INTEGER)
-    .orderBy('seq', forwards ? 'asc' : 'desc')
-    .limit(query.limit + 1)
-    .execute();
+  const range = { threadId, after: after ?? 0, before: before ?? MAX_INTEGER, wanted: query.limit + 1 };
+  const rows = await selectMessages(db, range, forwards ? 'asc' : 'desc');
   const page = toPage(rows, query.limit, (row) => ({ rank: row.seq, id: forwards ? 'after' : 'before' }));
   if (!forwards) page.items.reverse();
   return mapPage(page, (row) => messageView(row, reading));

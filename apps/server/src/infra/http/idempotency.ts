@@ -1,11 +1,30 @@
 import { invalidField, Refusal } from '@free-goods/domain/api';
 import type { FastifyRequest } from 'fastify';
 import { DAY } from '../clock';
-import { lockUser } from '../database';
+import { lockUser, prepared, type Tables } from '../database';
 import { digest } from '../ids';
 import { type Chore, type Services, type Write, write } from '../services';
 
 const MAX_KEY_LENGTH = 255;
+
+const selectKey = prepared((db, { userId, key, now }: { userId: string; key: string; now: number }) =>
+  db
+    .selectFrom('idempotency_keys')
+    .select(['request_hash', 'result_id'])
+    .where('user_id', '=', userId)
+    .where('key', '=', key)
+    .where('expires_at', '>', now),
+);
+
+const storeKey = prepared(
+  (db, { user_id, key, request_hash, result_id, expires_at }: Tables['idempotency_keys']) => {
+    const record = { request_hash, result_id, expires_at };
+    return db
+      .insertInto('idempotency_keys')
+      .values({ user_id, key, ...record })
+      .onConflict((conflict) => conflict.columns(['user_id', 'key']).doUpdateSet(record));
+  },
+);
 
 /**
  * Runs a caller's write, unless the same key and request already did, and returns its result's id.
@@ -31,23 +50,19 @@ export function writeOnce(
     if (!key) return work(current);
 
     const requestHash = digest(`${request.method} ${request.url} ${content}`);
-    const earlier = await db
-      .selectFrom('idempotency_keys')
-      .select(['request_hash', 'result_id'])
-      .where('user_id', '=', userId)
-      .where('key', '=', key)
-      .where('expires_at', '>', now)
-      .executeTakeFirst();
+    const [earlier] = await selectKey(db, { userId, key, now });
     if (earlier?.request_hash === requestHash) return earlier.result_id;
     if (earlier) throw new Refusal('KEY_REUSED');
 
-    const record = { request_hash: requestHash, result_id: await work(current), expires_at: now + DAY };
-    await db
-      .insertInto('idempotency_keys')
-      .values({ user_id: userId, key, ...record })
-      .onConflict((conflict) => conflict.columns(['user_id', 'key']).doUpdateSet(record))
-      .execute();
-    return record.result_id;
+    const resultId = await work(current);
+    await storeKey(db, {
+      user_id: userId,
+      key,
+      request_hash: requestHash,
+      result_id: resultId,
+      expires_at: now + DAY,
+    });
+    return resultId;
   });
 }
 
