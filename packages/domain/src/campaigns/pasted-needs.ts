@@ -13,6 +13,10 @@ const MEASURE =
   '(?:[mck]?m|k?g|m?l|w|v|gb|kilos?|chili|lit(?:er|re|r[io])s?|met(?:er|re|r[io])s?|inch(?:es)?|zoll|pollici|seater|sitzer|posti)';
 
 const LIST_MARK = /^(?:[-–—•*·▪◦●‣☐]\s*)?(?:\[[ x]?\]\s*|\(?\d+\)\s*|\d+\.(?!\d)\s*)?/u;
+/** An empty row of a CSV file, its `sep=` line, or a Markdown fence or rule. */
+const NO_NEED = /^(?:[-,;|:\s]*|sep=.|```\w*)$/;
+/** Not a decimal comma, and not one in a sentence. */
+const CSV_COMMA = /(?<!\d),(?! )|,(?![\d ])/;
 const COUNT_CELL = pattern(`^[x×]? ?(\\d+)(?:[.,]00?)? ?${PIECES}?$`);
 const COUNT_HEADER =
   /^(?:quantity|qty|count|amount|number|anzahl|menge|stuck(?:zahl)?|quantita|q\.?ta|numero|pezzi)\.?$/;
@@ -48,23 +52,30 @@ const NUMBER_WORDS = [
 const unclear = (name: string): PastedNeed => ({ name, quantity: null });
 const need = (name = '', count = ''): PastedNeed => ({ name: name.trim(), quantity: Number(count) });
 
+function tidied(parts: string[]): string[] {
+  const cells = parts.map((part) =>
+    part
+      .replace(/\s+/g, ' ')
+      .trim()
+      .replace(/^"(.*)"$/, '$1')
+      .trim(),
+  );
+  return cells.filter(Boolean);
+}
+
 function cellsOf(line: string): string[] {
+  if (NO_NEED.test(line.trim())) return [];
   // Invisible characters come along from web pages and chats.
-  const cells = line
-    .replace(/[\u200b\u2060\ufeff]/g, '')
-    .trim()
-    .replace(LIST_MARK, '');
-  return cells
-    .replace(/^"([^"]*)",(?=["\d])|^("?\d+"?),(?=")/, '$1$2\t')
-    .split(/[\t;|]/)
-    .map((cell) =>
-      cell
-        .replace(/\s+/g, ' ')
-        .trim()
-        .replace(/^"(.*)"$/, '$1')
-        .trim(),
-    )
-    .filter(Boolean);
+  const cells = tidied(
+    line
+      .replace(/[\u200b\u2060\ufeff]/g, '')
+      .trim()
+      .replace(LIST_MARK, '')
+      .replace(/^"([^"]*)",(?=["\d])|^("?\d+"?),(?=")/, '$1$2\t')
+      .split(/[\t;|]/),
+  );
+  const byComma = tidied(cells.length === 1 ? cells.join().split(CSV_COMMA) : []);
+  return byComma.some((cell) => COUNT_CELL.test(cell)) ? byComma : cells;
 }
 
 function isHeader(cells: string[]): boolean {
