@@ -35,7 +35,7 @@ export async function write<Result>(
 ): Promise<Result> {
   let pending: Signal[] = [];
   const result = await transact(db, (transaction) => {
-    // After a deadlock the work starts again.
+    // The work may start again.
     pending = [];
     return work({
       db: transaction,

@@ -25,10 +25,12 @@ export async function openThread(
 ): Promise<string> {
   const earlier = await db
     .selectFrom('threads')
-    .innerJoin('thread_members', 'thread_id', 'threads.id')
+    // With an inner join, SQLite would go through all of the owner's threads.
+    .leftJoin('thread_members', (join) =>
+      join.onRef('thread_id', '=', 'threads.id').on('user_id', '=', ownerId),
+    )
     .select(['id', 'other_id'])
     .where('ref_id', '=', subject.refId)
-    .where('user_id', '=', ownerId)
     .execute();
   const own = earlier.find((thread) => thread.other_id === guestId);
   if (own) return own.id;

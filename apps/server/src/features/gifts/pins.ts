@@ -20,9 +20,9 @@ export async function findPins(db: Db, viewer: Onlooker, area: GiftArea): Promis
     .groupBy(['x', 'y', 'z'])
     .execute();
   const points = rows.map((row) => ({
-    ...publicPoint(fromVector(row)),
     count: row.count,
     radiusKm: POINT_RADIUS_KM,
+    ...publicPoint(fromVector(row)),
   }));
 
   let pins = points;

@@ -1,4 +1,3 @@
-import { CompiledQuery } from 'kysely';
 import { isPostgres } from './portable';
 import type { Db } from './tables';
 
@@ -6,12 +5,6 @@ const POSTGRES_DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
 /** Keeps the time short for which a group holds up all reading. */
 const MAX_GROUP = 32;
-
-const savepoint = {
-  set: CompiledQuery.raw('savepoint one'),
-  undo: CompiledQuery.raw('rollback to one'),
-  release: CompiledQuery.raw('release one'),
-};
 
 type Work<Result> = (transaction: Db) => Promise<Result>;
 
@@ -31,44 +24,45 @@ async function alone<Result>(db: Db, work: Work<Result>, retries = DEADLOCK_RETR
   }
 }
 
-/** Runs each work under a savepoint, and returns what to tell each once all is on disk. */
-async function runInTurn(transaction: Db, group: Waiting[]): Promise<(() => void)[]> {
-  const outcomes = [];
-  for (const { work, resolve, reject } of group) {
-    await transaction.executeQuery(savepoint.set);
-    try {
-      const result = await work(transaction);
-      outcomes.push(() => resolve(result));
-    } catch (error) {
-      // After some errors, such as a full disk, SQLite has already dropped the whole transaction.
-      await transaction.executeQuery(savepoint.undo).catch(() => Promise.reject(error));
-      outcomes.push(() => reject(error));
-    }
-    await transaction.executeQuery(savepoint.release);
+/**
+ * Where a work fails, each half of its group starts again, until it fails alone. Savepoints would spare that, but
+ * under one, each of SQLite's statements takes longer than the last.
+ */
+async function commitTogether(db: Db, group: Waiting[]): Promise<void> {
+  let isWorking = false;
+  try {
+    const results = await db.transaction().execute(async (transaction) => {
+      const done = [];
+      isWorking = true;
+      for (const { work } of group) done.push(await work(transaction));
+      isWorking = false;
+      return done;
+    });
+    for (const [index, { resolve }] of group.entries()) resolve(results[index]);
+  } catch (error) {
+    if (isWorking && group.length > 1) {
+      const middle = Math.ceil(group.length / 2);
+      for (const half of [group.slice(0, middle), group.slice(middle)]) await commitTogether(db, half);
+    } else for (const { reject } of group) reject(error);
   }
-  return outcomes;
 }
 
 const queues = new WeakMap<Db, Waiting[]>();
 
-async function commitGroup(db: Db, queue: Waiting[]): Promise<void> {
-  const group = queue.splice(0, MAX_GROUP);
-  if (queue.length > 0) setImmediate(commitGroup, db, queue);
-  try {
-    for (const tell of await db.transaction().execute((transaction) => runInTurn(transaction, group))) tell();
-  } catch (error) {
-    for (const { reject } of group) reject(error);
-  }
+function commitNext(db: Db, queue: Waiting[]): void {
+  void commitTogether(db, queue.splice(0, MAX_GROUP));
+  if (queue.length > 0) setImmediate(commitNext, db, queue);
 }
 
 /**
  * Runs work whole or not at all, and resolves once it is on disk. SQLite has one writer, so there the writes that
- * arrive together share one commit, and with it the wait for the disk.
+ * arrive together share one commit, and with it the wait for the disk. Work may run more than once, so it must touch
+ * nothing but the database.
  */
 export function transact<Result>(db: Db, work: Work<Result>): Promise<Result> {
   if (isPostgres(db)) return alone(db, work);
   const queue = queues.get(db) ?? [];
   queues.set(db, queue);
-  if (queue.length === 0) setImmediate(commitGroup, db, queue);
+  if (queue.length === 0) setImmediate(commitNext, db, queue);
   return new Promise((resolve, reject) => queue.push({ work, resolve, reject }));
 }
