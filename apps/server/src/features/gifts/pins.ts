@@ -12,11 +12,14 @@ const POINT_RADIUS_KM = 0.005;
 
 /** One pin for each public point. Where those are too many, neighbours merge, so every gift is still counted. */
 export async function findPins(db: Db, viewer: Onlooker, area: GiftArea): Promise<GiftPin[]> {
+  const search = searchFor(area.q);
+  // Only a search can find several rows of one gift.
+  const count = search.length > 0 ? db.fn.count<number>('gift_id').distinct() : db.fn.countAll<number>();
   const rows = await cellsWithin(db, ringAround(area, area.radiusKm * 1000, viewer.userId), {
-    search: searchFor(area.q),
+    search,
     hasBlocks: viewer.hasBlocks ?? true,
   })
-    .select((eb) => ['x', 'y', 'z', eb.fn.count<number>('gift_id').distinct().as('count')])
+    .select(['x', 'y', 'z', count.as('count')])
     .groupBy(['x', 'y', 'z'])
     .execute();
   const points = rows.map((row) => ({

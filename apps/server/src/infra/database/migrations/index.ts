@@ -11,6 +11,7 @@ import { addNotifications } from './0009-notifications';
 import { addHandovers } from './0010-handovers';
 import { addMatching } from './0011-matching';
 import { indexPledgeStates } from './0012-pledge-states';
+import { coverCells } from './0013-covering-cells';
 
 /** A released migration never changes: add a new one. */
 export const migrations: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   '0010-handovers': { up: addHandovers },
   '0011-matching': { up: addMatching },
   '0012-pledge-states': { up: indexPledgeStates },
+  '0013-covering-cells': { up: coverCells },
 };
