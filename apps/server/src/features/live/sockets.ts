@@ -1,6 +1,6 @@
-import websocket, { type WebSocket } from '@fastify/websocket';
 import { Refusal } from '@free-goods/domain/api';
 import { type LiveChange, type LiveRequest, liveRequest } from '@free-goods/domain/notifications';
+import { type WebSocket, WebSocketServer } from 'ws';
 import { SECOND } from '../../infra/clock';
 import type { Authenticate } from '../../infra/http/callers';
 import type { Route } from '../../infra/http/routes';
@@ -81,6 +81,7 @@ function serve(socket: WebSocket, { services: { signals, log }, authenticate, so
 
   // Each socket has its own beat, so that thousands are not pinged at once.
   const timer = setInterval(beat, BEAT).unref();
+  socket.on('error', () => socket.terminate());
   socket.on('pong', () => {
     answered = true;
   });
@@ -98,18 +99,18 @@ function serve(socket: WebSocket, { services: { signals, log }, authenticate, so
 }
 
 /** The token comes as the first message, so that it is in no URL and no proxy's log. */
-export const liveRoute: Route = (root, services) =>
-  root.register(async (app) => {
-    const dropAll = (): void => {
-      for (const socket of app.websocketServer.clients) socket.terminate();
-    };
-    await app.register(websocket, {
-      options: { maxPayload: 1024, server: upgradesAt(app.server, PATH) },
-      errorHandler: (_, socket) => socket.terminate(),
-      preClose: async () => dropAll(),
-    });
-    // An app that connects again fetches what it missed, and has its sign-in checked.
-    services.signals.listen(SIGNALS_MISSED, dropAll);
-    const hub: Hub = { services, authenticate: app.authenticate, socketCounts: new Map() };
-    app.get(PATH, { websocket: true }, (socket) => serve(socket, hub));
+export const liveRoute: Route = (app, services) => {
+  // Not a route of Fastify's, which would keep each socket's request and reply in memory.
+  const sockets = new WebSocketServer({ maxPayload: 1024, server: upgradesAt(app.server, PATH) });
+  const hub: Hub = { services, authenticate: app.authenticate, socketCounts: new Map() };
+  sockets.on('connection', (socket) => serve(socket, hub));
+  const dropAll = (): void => {
+    for (const socket of sockets.clients) socket.terminate();
+  };
+  // An app that connects again fetches what it missed, and has its sign-in checked.
+  services.signals.listen(SIGNALS_MISSED, dropAll);
+  app.addHook('preClose', async () => {
+    sockets.close();
+    dropAll();
   });
+};

@@ -21,6 +21,10 @@ const FULL_ENCODINGS = [80, 65, 50, 35, 20, 5].map((quality) => ({ quality }));
 /** Home shows a dozen at once, so each should be light. mozjpeg is slower, which so few pixels can afford. */
 const THUMBNAIL_ENCODINGS = [60, 45, 30, 5].map((quality) => ({ quality, mozjpeg: true }));
 
+function fitted(image: Sharp, side: number): Sharp {
+  return image.resize(side, side, { fit: 'inside', withoutEnlargement: true });
+}
+
 async function jpegWithin(image: Sharp, maxBytes: number, encodings: JpegOptions[]): Promise<Buffer> {
   for (const encoding of encodings) {
     const jpeg = await image.jpeg(encoding).toBuffer();
@@ -29,34 +33,23 @@ async function jpegWithin(image: Sharp, maxBytes: number, encodings: JpegOptions
   throw new Refusal('TOO_LARGE');
 }
 
-/** Upright sRGB pixels on white, at the stored size. Going through bare pixels leaves no metadata. */
-async function decode(upload: Buffer): Promise<Sharp> {
-  const { longSide, uploadPixels } = photoLimits;
+/** Upright, in sRGB and on white. sharp writes no metadata unless it is asked to. */
+async function renderFull(upload: Buffer): Promise<Buffer> {
+  const { longSide, uploadPixels, storedBytes } = photoLimits;
   // Cameras write small flaws that every viewer passes over, so a warning is no reason to refuse.
   const image = sharp(upload, { limitInputPixels: false, failOn: 'error' });
   const { width, height } = await image.metadata();
   if (width * height > uploadPixels) throw new Refusal('TOO_LARGE');
-  const { data, info } = await image
-    .autoOrient()
-    .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const upright = fitted(image.autoOrient(), longSide).flatten({ background: 'white' }).toColourspace('srgb');
+  return jpegWithin(upright, storedBytes, FULL_ENCODINGS);
 }
 
 async function render(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
-  const pixels = await decode(upload).catch((error: unknown) => {
+  const full = await renderFull(upload).catch((error: unknown) => {
     throw error instanceof Refusal ? error : new Refusal('PHOTO_UNREADABLE');
   });
-  const small = pixels
-    .clone()
-    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true });
-  return {
-    full: await jpegWithin(pixels, photoLimits.storedBytes, FULL_ENCODINGS),
-    thumb: await jpegWithin(small, photoLimits.thumbnailBytes, THUMBNAIL_ENCODINGS),
-  };
+  const small = fitted(sharp(full), THUMBNAIL_SIDE);
+  return { full, thumb: await jpegWithin(small, photoLimits.thumbnailBytes, THUMBNAIL_ENCODINGS) };
 }
 
 export function renderPhoto(upload: Buffer): Promise<Record<PhotoSize, Buffer>> {
