@@ -3,7 +3,7 @@ import type { GiftArea, GiftPin } from '@free-goods/domain/gifts';
 import type { Db } from '../../infra/database';
 import type { Onlooker } from '../blocks';
 import { searchFor } from '../search';
-import { cellsWithin, ringAround } from './nearby';
+import { cellsWithin, filterFor, ringAround } from './filters';
 
 const MAX_PINS = 1000;
 const FIRST_MERGE_DEGREES = 0.005;
@@ -15,10 +15,8 @@ export async function findPins(db: Db, viewer: Onlooker, area: GiftArea): Promis
   const search = searchFor(area.q);
   // Only a search can find several rows of one gift.
   const count = search.length > 0 ? db.fn.count<number>('gift_id').distinct() : db.fn.countAll<number>();
-  const rows = await cellsWithin(db, ringAround(area, area.radiusKm * 1000, viewer.userId), {
-    search,
-    hasBlocks: viewer.hasBlocks ?? true,
-  })
+  const ring = ringAround(area, area.radiusKm * 1000, viewer.userId);
+  const rows = await cellsWithin(db, ring, await filterFor(db, viewer, search))
     .select(['x', 'y', 'z', count.as('count')])
     .groupBy(['x', 'y', 'z'])
     .execute();

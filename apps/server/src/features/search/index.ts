@@ -1,2 +1,2 @@
 export { reindexer } from './reindexing';
-export { anchorOf, holdsAll, isLikeAny, keyOf, searchFor, storedTermsOf } from './terms';
+export { anchorOf, hasKey, holdsAll, isLikeAny, keyOf, searchFor, storedTermsOf } from './terms';

@@ -33,12 +33,15 @@ function rarityOf(alternatives: string[]): number {
   return Math.min(...alternatives.map((alternative) => Array.from(alternative).length));
 }
 
-/** The condition that an index narrows most, if any is long enough to have keys. A whole word always is. */
+/** Whether all terms that begin so have one key. A whole word's do. */
+export function hasKey(beginning: string): boolean {
+  return beginning.endsWith(' ') || Array.from(beginning).length >= KEY_LENGTH;
+}
+
+/** The condition that an index narrows most, if any is long enough to have keys. */
 export function anchorOf(search: Search): string[] | undefined {
   return search
-    .filter((alternatives) =>
-      alternatives.every((one) => one.endsWith(' ') || Array.from(one).length >= KEY_LENGTH),
-    )
+    .filter((alternatives) => alternatives.every(hasKey))
     .toSorted((a, b) => rarityOf(b) - rarityOf(a))[0];
 }
 
