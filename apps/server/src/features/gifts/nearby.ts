@@ -7,7 +7,9 @@ import { type Db, prepared } from '../../infra/database';
 import { squaredChordTo } from '../../infra/locations';
 import { type Cursor, readCursor } from '../../infra/paging';
 import type { Onlooker } from '../blocks';
+import type { IndexedText } from '../vocabulary';
 import { cellsWithin, type Filter, filterFor, type Ring, ringAround } from './filters';
+import { offers, type ViewedRow } from './rows';
 
 const FIRST_RING_M = 500;
 const MAX_GROWTH = 10;
@@ -29,15 +31,23 @@ function firstWidth(centre: Point, wanted: number, isSearch: boolean): number {
 
 export type Circle = Point & { radiusKm: number };
 
-const nearestIn = prepared((db, ring: Ring & Cursor & { wanted: number }, filter: Filter) =>
-  cellsWithin(db, ring, filter)
-    .select([squaredChordTo(ring).as('rank'), 'gift_id as id'])
-    .$if(filter.search.length > 0, (cells) => cells.distinct())
+/** With its terms and names if a search found it. */
+export type NearGift = ViewedRow & Cursor & Partial<IndexedText>;
+
+const nearestIn = prepared((db, ring: Ring & Cursor & { wanted: number }, filter: Filter) => {
+  const isSearch = filter.search.length > 0;
+  const nearest = cellsWithin(db, ring, filter)
+    .select([squaredChordTo(ring).as('rank'), 'gift_id'])
+    .$if(isSearch, (cells) => cells.distinct())
     .where(sql<boolean>`(${squaredChordTo(ring)}, gift_id) > (${ring.rank}, ${ring.id})`)
     .orderBy('rank')
-    .orderBy('id')
-    .limit(ring.wanted),
-);
+    .orderBy('gift_id')
+    .limit(ring.wanted);
+  return offers(db)
+    .innerJoin(nearest.as('nearest'), 'gift_id', 'gifts.id')
+    .select('rank')
+    .$if(isSearch, (gifts) => gifts.select(['terms', 'names']));
+});
 
 /** Aims a little past the ring that would fill the page at the density found so far. */
 function growthFor(wanted: number, found: number): number {
@@ -45,7 +55,7 @@ function growthFor(wanted: number, found: number): number {
 }
 
 /**
- * Finds one gift more than the page holds. It searches in growing rings, so that the cost follows the size of the
+ * Finds one gift more than the page holds, in no order. It searches in growing rings, so that the cost follows the size of the
  * page, not of the town. Ranks are squared chords.
  */
 export async function findNearest(
@@ -53,7 +63,7 @@ export async function findNearest(
   viewer: Onlooker,
   search: Search,
   query: Circle & PageQuery,
-): Promise<Cursor[]> {
+): Promise<NearGift[]> {
   const { rank, id } = readCursor(query.cursor) ?? { rank: 0, id: '' };
   const filter = await filterFor(db, viewer, search);
   const start = metresOfSquaredChord(rank);
@@ -67,10 +77,12 @@ export async function findNearest(
       { rank, id, wanted, ...ringAround(query, reach, viewer.userId) },
       filter,
     );
-    const farthest = found[wanted - 1];
-    if (farthest && search.length === 0 && !id)
-      spacings.set(areaOf(query), Math.max(1, metresOfSquaredChord(farthest.rank) / Math.sqrt(wanted)));
-    if (farthest || reach === radius) return found;
+    const isFull = found.length === wanted;
+    if (isFull && search.length === 0 && !id) {
+      const farthest = metresOfSquaredChord(Math.max(...found.map((gift) => gift.rank)));
+      spacings.set(areaOf(query), Math.max(1, farthest / Math.sqrt(wanted)));
+    }
+    if (isFull || reach === radius) return found;
     width *= growthFor(wanted, found.length);
   }
 }

@@ -2,35 +2,18 @@ import { type Page, type PageQuery, Refusal } from '@free-goods/domain/api';
 import type { Point } from '@free-goods/domain/geo';
 import type { Gift, GiftArea, OwnListQuery } from '@free-goods/domain/gifts';
 import type { Search } from '@free-goods/domain/text';
-import { type Db, isAnyOf, prepared, preparedOne } from '../../infra/database';
-import { type Cursor, mapPage, newestFirst, toPage } from '../../infra/paging';
+import { type Db, preparedOne } from '../../infra/database';
+import { mapPage, newestFirst, toPage } from '../../infra/paging';
 import { blockBetween, ensureVisible, type Onlooker } from '../blocks';
 import { searchFor } from '../search';
 import { explainerOf, type IndexedText } from '../vocabulary';
-import { type Circle, findNearest } from './nearby';
-import { giftView, type NamedGiftRow, offerColumns, reservationColumns } from './views';
-
-function offers(db: Db) {
-  return db
-    .selectFrom('gifts')
-    .innerJoin('users as owner', 'owner.id', 'owner_id')
-    .select([...offerColumns, 'owner.display_name as owner_name']);
-}
-
-function namedGifts(db: Db) {
-  return offers(db)
-    .leftJoin('users as taker', 'taker.id', 'reserved_by')
-    .select([...reservationColumns, 'taker.display_name as taker_name']);
-}
+import { type Circle, findNearest, type NearGift } from './nearby';
+import { type NamedGiftRow, namedGifts } from './rows';
+import { giftView } from './views';
 
 const selectGift = preparedOne(
   (db, { id }: { id: string }) => namedGifts(db).select(['terms', 'names']).where('gifts.id', '=', id),
   () => new Refusal('NOT_FOUND'),
-);
-const selectOffers = prepared((db, { ids }: { ids: string[] }, withTerms: boolean) =>
-  offers(db)
-    .$if(withTerms, (gifts) => gifts.select(['terms', 'names']))
-    .where(isAnyOf(db, 'gifts.id', ids)),
 );
 
 export function loadGift(db: Db, id: string): Promise<NamedGiftRow & IndexedText> {
@@ -59,27 +42,18 @@ export async function listFitting(
   query: Circle & PageQuery,
   explain: (gift: IndexedText) => Pick<Gift, 'matchedAs' | 'meets'>,
 ): Promise<Page<Gift>> {
-  const found = new Map<string, Cursor>();
+  const found = new Map<string, NearGift>();
   for (const search of searches)
-    for (const place of await findNearest(db, viewer, search, query)) found.set(place.id, place);
+    for (const row of await findNearest(db, viewer, search, query)) found.set(row.id, row);
   const nearest = [...found.values()].sort((a, b) => a.rank - b.rank || (a.id < b.id ? -1 : 1));
-  const { items, nextCursor } = toPage(nearest, query.limit, (place) => place);
-  const ids = items.map(({ id }) => id);
-  const rows = await selectOffers(
-    db,
-    { ids },
-    searches.some((search) => search.length > 0),
+  return mapPage(
+    toPage(nearest, query.limit, ({ rank, id }) => ({ rank, id })),
+    (row) => {
+      const { description, terms, names = '' } = row;
+      const gift = giftView(row, viewer.userId, query);
+      return terms === undefined ? gift : Object.assign(gift, explain({ description, terms, names }));
+    },
   );
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const gifts = ids.map((id) => {
-    const row = rowsById.get(id);
-    // It may have been reserved between the two queries.
-    if (row?.state !== 'available' || row.sanctions > 0) return undefined;
-    const { description, terms, names = '' } = row;
-    const gift = giftView(row, viewer.userId, query);
-    return terms === undefined ? gift : Object.assign(gift, explain({ description, terms, names }));
-  });
-  return { items: gifts.filter((gift) => gift !== undefined), nextCursor };
 }
 
 export function listNearby(db: Db, viewer: Onlooker, query: GiftArea & PageQuery): Promise<Page<Gift>> {

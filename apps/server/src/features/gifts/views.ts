@@ -2,34 +2,7 @@ import { distanceMetres, type Point, publicPoint, roundedKm } from '@free-goods/
 import { actionsFor, type Gift, type GiftFacts, roleOf, seesAddress } from '@free-goods/domain/gifts';
 import { toIso } from '../../infra/clock';
 import { locationView } from '../../infra/locations';
-import type { GiftRow } from './storage';
-
-/** What the view of an available gift needs. A list is much quicker for each column that it leaves out. */
-export const offerColumns = [
-  'gifts.id',
-  'owner_id',
-  'photos',
-  'description',
-  'condition',
-  'lat',
-  'lng',
-  'town',
-  'street',
-  'house_number',
-  'state',
-  'version',
-  'gifts.sanctions',
-  'asked_at',
-  'gifts.created_at',
-  'updated_at',
-] as const;
-
-export const reservationColumns = ['reserved_by', 'reserved_at', 'collected_at', 'thread_id'] as const;
-
-type ReservationRow = Pick<GiftRow, (typeof reservationColumns)[number]>;
-type OfferRow = Omit<GiftRow, 'terms' | 'names' | keyof ReservationRow>;
-export type NamedGiftRow = OfferRow & ReservationRow & { owner_name: string; taker_name: string | null };
-type ViewedRow = OfferRow & { owner_name: string } & Partial<NamedGiftRow>;
+import type { BareGiftRow, ViewedRow } from './rows';
 
 type Reservation = Pick<Gift, 'reservedBy' | 'taker' | 'reservedAt' | 'collectedAt' | 'threadId'>;
 
@@ -41,7 +14,7 @@ const noReservation: Reservation = {
   threadId: null,
 };
 
-export function factsOf(row: OfferRow & Partial<ReservationRow>): GiftFacts {
+export function factsOf(row: BareGiftRow): GiftFacts {
   return {
     ownerId: row.owner_id,
     reservedBy: row.reserved_by ?? null,
