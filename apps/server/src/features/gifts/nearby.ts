@@ -55,8 +55,8 @@ function growthFor(wanted: number, found: number): number {
 }
 
 /**
- * Finds one gift more than the page holds, in no order. It searches in growing rings, so that the cost follows the size of the
- * page, not of the town. Ranks are squared chords.
+ * Finds one gift more than the page holds, in no order. It searches in growing rings, so that the cost follows
+ * the size of the page, not of the town. Ranks are squared chords.
  */
 export async function findNearest(
   db: Db,
