@@ -5,7 +5,7 @@ import { photoLimits } from '@free-goods/domain/photos';
 import type { FastifyRequest } from 'fastify';
 import { DAY, SECOND } from '../../infra/clock';
 import { lockUser } from '../../infra/database';
-import { writeOnce } from '../../infra/http/idempotency';
+import { isRepeat, writeOnce } from '../../infra/http/idempotency';
 import { digest } from '../../infra/ids';
 import { enqueue } from '../../infra/outbox';
 import { type RateLimit, spend } from '../../infra/rate-limits';
@@ -37,19 +37,6 @@ function receiveFile(request: FastifyRequest): Promise<Buffer> {
     finished(request.raw, (error) => error && reject(invalidField('file', 'required')));
     readForm(request).then(resolve, reject);
   }).finally(() => socket.setTimeout(0));
-}
-
-async function isRepeat({ db, clock }: Services, request: FastifyRequest, userId: string): Promise<boolean> {
-  const key = request.headers['idempotency-key'];
-  if (!key) return false;
-  const earlier = await db
-    .selectFrom('idempotency_keys')
-    .select('key')
-    .where('user_id', '=', userId)
-    .where('key', '=', String(key))
-    .where('expires_at', '>', clock.now())
-    .executeTakeFirst();
-  return earlier !== undefined;
 }
 
 /** The row comes first, so that the files of an upload that fails halfway are cleared away like any unused photo. */

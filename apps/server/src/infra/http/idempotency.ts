@@ -26,6 +26,20 @@ const storeKey = prepared(
   },
 );
 
+function keyOf({ headers }: FastifyRequest): string {
+  return String(headers['idempotency-key'] ?? '');
+}
+
+/** Whether the request's key is on record, for work that is too costly to do before `writeOnce` says so. */
+export async function isRepeat(
+  { db, clock }: Services,
+  request: FastifyRequest,
+  userId: string,
+): Promise<boolean> {
+  const key = keyOf(request);
+  return key !== '' && (await selectKey(db, { userId, key, now: clock.now() })).length > 0;
+}
+
 /**
  * Runs a caller's write, unless the same key and request already did, and returns its result's id.
  * The lock on the user makes a double tap wait for the first, and keeps their own limits exact.
@@ -38,7 +52,7 @@ export function writeOnce(
 ): Promise<string> {
   if (!request.caller) throw new Refusal('UNAUTHORIZED');
   const { userId, isSuspended } = request.caller;
-  const key = String(request.headers['idempotency-key'] ?? '');
+  const key = keyOf(request);
   if (key.length > MAX_KEY_LENGTH) throw invalidField('Idempotency-Key', 'too_long');
 
   return write(services, async (current) => {
